@@ -1,0 +1,217 @@
+import type { Trilingual } from '../languages';
+
+/** Every way a request can be refused: its HTTP status and its words. Translations are model-written. */
+export const PROBLEMS = {
+  invalid_input: {
+    status: 400,
+    en: 'Some entries need correcting.',
+    id: 'Ada isian yang perlu diperbaiki.',
+    zh: '部分内容需要更正。',
+  },
+  unreadable_request: {
+    status: 400,
+    en: 'The request could not be read.',
+    id: 'Permintaan tidak dapat dibaca.',
+    zh: '无法读取请求。',
+  },
+  invalid_cursor: {
+    status: 400,
+    en: 'The cursor is not one that this server gave.',
+    id: 'Kursor ini bukan dari server ini.',
+    zh: '该游标并非由本服务器提供。',
+  },
+  not_a_jpeg: {
+    status: 400,
+    en: 'The photo is not a whole JPEG image.',
+    id: 'Foto ini bukan gambar JPEG yang utuh.',
+    zh: '照片不是完整的 JPEG 图像。',
+  },
+  wrong_credentials: {
+    status: 401,
+    en: 'Account not found or wrong password',
+    id: 'Akun tidak ditemukan atau kata sandi salah',
+    zh: '账号不存在或密码错误',
+  },
+  signed_out: {
+    status: 401,
+    en: 'Your session has ended. Sign in again.',
+    id: 'Sesi Anda telah berakhir. Silakan masuk lagi.',
+    zh: '登录已失效，请重新登录。',
+  },
+  wrong_role: {
+    status: 403,
+    en: 'Your role does not allow this.',
+    id: 'Peran Anda tidak mengizinkan tindakan ini.',
+    zh: '您的角色无权执行此操作。',
+  },
+  not_found: {
+    status: 404,
+    en: 'This record does not exist, or is not yours to see.',
+    id: 'Data ini tidak ada atau tidak dapat Anda lihat.',
+    zh: '该记录不存在，或您无权查看。',
+  },
+  duplicate_gacc: {
+    status: 409,
+    en: 'Another orchard already has this GACC number.',
+    id: 'Nomor GACC ini sudah dipakai kebun lain.',
+    zh: '该 GACC 注册号已被其他果园使用。',
+  },
+  duplicate_email: {
+    status: 409,
+    en: 'Another account already has this email.',
+    id: 'Email ini sudah dipakai akun lain.',
+    zh: '该邮箱已被其他账号使用。',
+  },
+  id_taken: {
+    status: 409,
+    en: 'Another record already has this id.',
+    id: 'ID ini sudah dipakai data lain.',
+    zh: '该 ID 已被其他记录使用。',
+  },
+  stale_version: {
+    status: 409,
+    en: 'This record changed after you opened it. Check it and try again.',
+    id: 'Data ini berubah setelah Anda membukanya. Periksa lalu coba lagi.',
+    zh: '该记录在您打开后已被更改，请核对后重试。',
+  },
+  idempotency_key_reused: {
+    status: 409,
+    en: 'This Idempotency-Key was already used for a different request.',
+    id: 'Idempotency-Key ini sudah dipakai untuk permintaan lain.',
+    zh: '该 Idempotency-Key 已用于另一个请求。',
+  },
+  too_large: {
+    status: 413,
+    en: 'This is larger than the limit of {{limit}} bytes.',
+    id: 'Ukurannya melebihi batas {{limit}} byte.',
+    zh: '超过了 {{limit}} 字节的上限。',
+  },
+  orchard_has_lots: {
+    status: 422,
+    en: 'An orchard with harvest lots cannot be deleted.',
+    id: 'Kebun yang memiliki lot panen tidak dapat dihapus.',
+    zh: '已有采收批次的果园不能删除。',
+  },
+  commodity_fixed: {
+    status: 422,
+    en: 'The commodity cannot change once the orchard has lots.',
+    id: 'Komoditas tidak dapat diubah setelah kebun memiliki lot.',
+    zh: '果园已有批次后不能更改品种。',
+  },
+  orchard_fixed: {
+    status: 422,
+    en: 'A lot cannot move to another orchard.',
+    id: 'Lot tidak dapat dipindahkan ke kebun lain.',
+    zh: '批次不能转移到其他果园。',
+  },
+  future_harvest: {
+    status: 422,
+    en: 'The harvest date cannot be later than today ({{today}}).',
+    id: 'Tanggal panen tidak boleh melewati hari ini ({{today}}).',
+    zh: '采收日期不能晚于今天（{{today}}）。',
+  },
+  lot_in_shipment: {
+    status: 422,
+    en: 'This lot is in a shipment, so it cannot be deleted or given another date.',
+    id: 'Lot ini sudah masuk pengiriman, jadi tidak dapat dihapus atau diubah tanggalnya.',
+    zh: '该批次已加入货运，不能删除或更改日期。',
+  },
+  photo_limit: {
+    status: 422,
+    en: 'A lot holds at most {{limit}} photos.',
+    id: 'Satu lot paling banyak berisi {{limit}} foto.',
+    zh: '每个批次最多 {{limit}} 张照片。',
+  },
+  photo_is_evidence: {
+    status: 422,
+    en: 'This photo belongs to a shipment sent for QC and cannot be deleted.',
+    id: 'Foto ini bagian dari pengiriman yang sudah diajukan ke QC dan tidak dapat dihapus.',
+    zh: '该照片所属货运已提交质检，不能删除。',
+  },
+  photo_withdrawn: {
+    status: 422,
+    en: 'This photo was withdrawn or deleted before it arrived.',
+    id: 'Foto ini sudah ditarik atau dihapus sebelum terkirim.',
+    zh: '该照片在上传前已被撤回或删除。',
+  },
+  house_has_shipments: {
+    status: 422,
+    en: 'A packing house with shipments cannot be deleted.',
+    id: 'Rumah kemas yang memiliki pengiriman tidak dapat dihapus.',
+    zh: '已有货运的包装厂不能删除。',
+  },
+  lot_unavailable: {
+    status: 422,
+    en: 'A chosen lot was deleted or is outside the packing house’s region.',
+    id: 'Ada lot pilihan yang sudah dihapus atau berada di luar wilayah rumah kemas.',
+    zh: '所选批次已被删除，或不在包装厂所在地区。',
+  },
+  shipment_locked: {
+    status: 422,
+    en: 'Only draft and returned shipments can be changed.',
+    id: 'Hanya pengiriman draf atau yang dikembalikan yang dapat diubah.',
+    zh: '只有草稿或已退回的货运可以更改。',
+  },
+  qc_transition: {
+    status: 422,
+    en: 'The shipment’s QC status does not allow this step.',
+    id: 'Status QC pengiriman ini tidak mengizinkan langkah tersebut.',
+    zh: '该货运当前的质检状态不允许此操作。',
+  },
+  reason_required: {
+    status: 422,
+    en: 'Give the reason for failing this shipment.',
+    id: 'Tuliskan alasan pengiriman ini tidak lulus.',
+    zh: '请填写不合格的原因。',
+  },
+  photos_missing: {
+    status: 422,
+    en: 'Photos of {{lotCodes}} are still on the grower’s phone.',
+    id: 'Foto untuk {{lotCodes}} masih ada di ponsel petani.',
+    zh: '{{lotCodes}} 的照片仍在种植者的手机上。',
+  },
+  not_passed: {
+    status: 422,
+    en: 'Labels are issued only for shipments that passed QC.',
+    id: 'Label hanya diterbitkan untuk pengiriman yang lulus QC.',
+    zh: '只有质检合格的货运才能生成标签。',
+  },
+  on_hold: {
+    status: 422,
+    en: 'A quarantine hold covers this. An officer must lift it first.',
+    id: 'Ada penahanan karantina atas data ini. Petugas harus mencabutnya dahulu.',
+    zh: '此项已被检疫暂扣，须由检疫官先行解除。',
+  },
+  already_on_hold: {
+    status: 409,
+    en: 'This is already on hold.',
+    id: 'Data ini sudah ditahan.',
+    zh: '此项已被暂扣。',
+  },
+  last_sysadmin: {
+    status: 422,
+    en: 'The last system administrator cannot be removed.',
+    id: 'Administrator sistem terakhir tidak dapat dihapus.',
+    zh: '不能移除最后一位系统管理员。',
+  },
+  too_many_attempts: {
+    status: 429,
+    en: 'Too many attempts. Try again in {{seconds}} s.',
+    id: 'Terlalu banyak percobaan. Coba lagi dalam {{seconds}} detik.',
+    zh: '尝试次数过多，请在 {{seconds}} 秒后重试。',
+  },
+  server_fault: {
+    status: 500,
+    en: 'The server had a fault. Try again shortly.',
+    id: 'Server mengalami gangguan. Coba lagi sebentar lagi.',
+    zh: '服务器出现故障，请稍后重试。',
+  },
+  unavailable: {
+    status: 503,
+    en: 'The server cannot be reached. Check your connection and try again.',
+    id: 'Server tidak dapat dihubungi. Periksa koneksi lalu coba lagi.',
+    zh: '无法连接服务器，请检查网络后重试。',
+  },
+} as const satisfies Record<string, Trilingual & { status: number }>;
+
+export type ProblemCode = keyof typeof PROBLEMS;

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { paragraph } from '../input/text';
+import { Problem } from '../problem/problem';
+import { seenVersion } from '../record';
+
+export const QC_STATUSES = ['draft', 'submitted', 'passed', 'failed', 'returned'] as const;
+export type QcStatus = (typeof QC_STATUSES)[number];
+
+const DECISIONS: readonly QcStatus[] = ['passed', 'failed', 'returned'];
+
+/** A shipment in one of these can be edited and submitted. */
+export const EDITABLE_STATUSES: readonly QcStatus[] = ['draft', 'returned'];
+
+/** A shipment in one of these takes weight from its lots. */
+export const CLAIMING_STATUSES: readonly QcStatus[] = ['submitted', 'passed'];
+
+export const isEditable = (status: QcStatus): boolean => EDITABLE_STATUSES.includes(status);
+
+export const submission = z.object({ version: seenVersion });
+
+export const qcDecision = z.object({
+  qcStatus: z.enum(QC_STATUSES),
+  qcReason: paragraph(1000).nullish(),
+  version: seenVersion,
+});
+
+export type QcDecision = z.output<typeof qcDecision>;
+
+export function assertEditable(status: QcStatus): void {
+  if (!isEditable(status)) throw new Problem('shipment_locked');
+}
+
+export function assertSubmittable(status: QcStatus): void {
+  if (!isEditable(status)) throw new Problem('qc_transition');
+}
+
+export function assertDecidable(status: QcStatus, { qcStatus, qcReason }: QcDecision): void {
+  if (status !== 'submitted' || !DECISIONS.includes(qcStatus)) throw new Problem('qc_transition');
+  if (qcStatus === 'failed' && !qcReason) throw Problem.at('qcReason', 'reason_required');
+}
+
+/** A shipment waits for every announced photo of its lots. */
+export function assertPhotosArrived(lotsAwaitingPhotos: readonly { lotCode: string }[]): void {
+  if (lotsAwaitingPhotos.length === 0) return;
+  const named = lotsAwaitingPhotos.slice(0, 3).map(({ lotCode }) => lotCode);
+  const more = lotsAwaitingPhotos.length - named.length;
+  const lotCodes = named.join(', ') + (more > 0 ? ` (+${more})` : '');
+  throw new Problem('photos_missing', { params: { lotCodes } });
+}
