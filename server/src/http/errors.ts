@@ -1,0 +1,32 @@
+import { Problem } from '@runut/domain/problem/problem';
+import { REQUEST_ID_HEADER } from '@runut/domain/sync/feed';
+import type { ErrorRequestHandler, Response } from 'express';
+import type { Logger } from 'pino';
+
+/** What to tell the caller about an error. One that is not theirs to fix is logged. */
+export function problemFor(error: unknown, log: Logger, response: Response): Problem {
+  if (error instanceof Problem && error.status < 500) return error;
+
+  // Express and its body readers mark what the caller got wrong with a 4xx status.
+  const { status = 500, limit = 0 } = error as { status?: number; limit?: number };
+  if (status === 413) return new Problem('too_large', { params: { limit } });
+  if (status < 500) return new Problem('unreadable_request');
+
+  // Only the stack: the other fields of a database error can quote a whole row.
+  const { stack } = (error instanceof Problem ? (error.cause ?? error) : error) as Error;
+  log.error({ requestId: response.get(REQUEST_ID_HEADER), stack }, 'request failed');
+  return error instanceof Problem ? error : new Problem('server_fault');
+}
+
+export const answerErrors =
+  (log: Logger): ErrorRequestHandler =>
+  (error: unknown, _request, response, next) => {
+    const problem = problemFor(error, log, response);
+    if (response.headersSent) {
+      next(problem);
+      return;
+    }
+    if (problem.code === 'too_many_attempts')
+      response.set('Retry-After', String(problem.params?.seconds));
+    response.status(problem.status).json(problem);
+  };

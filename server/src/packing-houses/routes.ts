@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { packingHouseCreate, packingHousePatch } from '@runut/domain/packing-house/packing-house';
+import { completePlace, withEdit } from '@runut/domain/place/location';
+import { Problem } from '@runut/domain/problem/problem';
+import { assertNotHeld } from '../holds/queries';
+import { recordRoutes } from '../http/record-routes';
+import { pageQuery } from '../records/cursor';
+import { softDelete } from '../records/resource';
+import {
+  hasShipments,
+  insertHouse,
+  packingHouses,
+  resendWhatShowsHouse,
+  updateHouse,
+} from './queries';
+
+export const packingHouseRoutes = recordRoutes({
+  path: '/packing-houses',
+  noun: 'packing house',
+  resource: packingHouses,
+  writers: 'pack',
+  schemas: { create: packingHouseCreate, patch: packingHousePatch, list: pageQuery },
+  create: (tx, user, { id = randomUUID(), ...fields }) =>
+    insertHouse(tx, {
+      ...fields,
+      ...completePlace(fields),
+      id,
+      adminUserId: user.id,
+      regionCode: user.regionCode,
+    }),
+  async edit(tx, house, edit) {
+    await resendWhatShowsHouse(tx, house.id);
+    return updateHouse(tx, withEdit(house, edit));
+  },
+  async remove(tx, house) {
+    if (await hasShipments(tx, house.id)) throw new Problem('house_has_shipments');
+    await assertNotHeld(tx, [house.id]);
+    return softDelete(tx, packingHouses, house);
+  },
+});

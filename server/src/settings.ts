@@ -1,0 +1,69 @@
+import { existsSync } from 'node:fs';
+import { z } from 'zod';
+
+const LOOPBACK_HOSTS = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+// With the longest serial, a longer address would make a QR code too fine for a 203 dpi printer.
+const MAX_VERIFY_URL_LENGTH = 80;
+
+const publicAddress = z
+  .url({ protocol: /^https?$/, error: 'must be an address such as https://runut.example.go.id' })
+  .transform((text) => new URL(text))
+  .refine(
+    (url) => url.protocol === 'https:' || LOOPBACK_HOSTS.test(url.hostname),
+    'must be https, unless it is a loopback address',
+  )
+  .refine((url) => !(url.search || url.hash || url.username), 'must have no query, # or login')
+  .transform((url) => url.origin + url.pathname.replace(/\/+$/, ''));
+
+const databaseVariables = z.object({
+  DATABASE_URL: z
+    .string({ error: 'must be set, such as postgres://user:password@host:5432/runut' })
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+});
+
+const serverVariables = databaseVariables
+  .extend({
+    PUBLIC_URL: publicAddress,
+    VERIFY_BASE_URL: publicAddress.optional(),
+    PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
+    AGENCY_NAME: z.string().trim().max(100).default('Badan Karantina Indonesia'),
+    TRUSTED_PROXIES: z.string().default('loopback'),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  })
+  .transform((variables) => ({
+    databaseUrl: variables.DATABASE_URL,
+    publicUrl: variables.PUBLIC_URL,
+    verifyBaseUrl: variables.VERIFY_BASE_URL ?? `${variables.PUBLIC_URL}/verify`,
+    port: variables.PORT,
+    agencyName: variables.AGENCY_NAME,
+    trustedProxies: variables.TRUSTED_PROXIES,
+    logLevel: variables.LOG_LEVEL,
+  }))
+  .refine(({ verifyBaseUrl }) => verifyBaseUrl.length <= MAX_VERIFY_URL_LENGTH, {
+    path: ['VERIFY_BASE_URL'],
+    error: `must be at most ${MAX_VERIFY_URL_LENGTH} characters, to fit a label's QR code`,
+  });
+
+export type Settings = z.output<typeof serverVariables>;
+type Environment = Record<string, string | undefined>;
+
+function read<Schema extends z.ZodType>(schema: Schema, environment: Environment) {
+  const filled = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(filled);
+  if (result.success) return result.data;
+  const lines = result.error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`);
+  throw new Error(['Check these settings:', ...lines].join('\n'));
+}
+
+/** The process's environment, completed from a `.env` file in the working folder. */
+export function loadEnvironment(): Environment {
+  if (existsSync('.env')) process.loadEnvFile();
+  return process.env;
+}
+
+export const readSettings = (environment: Environment): Settings =>
+  read(serverVariables, environment);
+
+export const readDatabaseUrl = (environment: Environment): string =>
+  read(databaseVariables, environment).DATABASE_URL;

@@ -1,0 +1,69 @@
+import type { User } from '@runut/domain/account/account';
+import sql, { empty, raw } from 'sql-template-tag';
+import type { Queryable } from '../database/database';
+import { visibleTo, type Resource, type Stored } from '../records/resource';
+import { readSnapshot, type Position } from './cursor';
+
+const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+// Differs after a restore into another cluster, a point-in-time recovery or a restore of the tables.
+const FINGERPRINT = sql`concat_ws('/',
+  (pg_control_system()).system_identifier, (pg_control_checkpoint()).timeline_id,
+  to_regclass('feed_epoch')::oid)`;
+
+export const readClock = (db: Queryable) =>
+  db.one<{ epoch: string; isSameDatabase: boolean; snapshot: string }>(sql`
+    SELECT epoch, fingerprint = ${FINGERPRINT} AS "isSameDatabase",
+           pg_current_snapshot()::text AS snapshot
+    FROM feed_epoch`);
+
+/** Ends every cursor, and renumbers rows whose transaction ids lie in this database's future. */
+export async function beginEpoch(tx: Queryable, tables: string[]): Promise<void> {
+  const isFirstToNotice = await tx.exists(sql`
+    UPDATE feed_epoch SET epoch = DEFAULT, fingerprint = ${FINGERPRINT}
+    WHERE fingerprint <> ${FINGERPRINT} RETURNING 1`);
+  if (!isFirstToNotice) return;
+  for (const table of tables) {
+    await tx.run(sql`
+      UPDATE ${raw(table)} SET changed_xid = DEFAULT WHERE changed_xid > pg_current_xact_id()`);
+  }
+}
+
+/**
+ * Rows whose last change was not committed in `since`. Comparing with a snapshot, and not with a
+ * time or a counter, is what catches a slow transaction that commits after a later one.
+ */
+function changedSince(resource: Resource<Stored>, user: User, since: string, after?: Position) {
+  const table = raw(resource.table);
+  const { xid, id } = after ?? { xid: String(readSnapshot(since).xmin - 1), id: LAST_ID };
+  return sql`
+    ${visibleTo(resource, user)} AND (${table}.changed_xid, ${table}.id) > (${xid}::xid8, ${id})
+    AND NOT pg_visible_in_snapshot(${table}.changed_xid, ${since})`;
+}
+
+export type ChangedRow = Stored & { changedXid: string; deletedAt?: string | null };
+
+export function listChanged(
+  db: Queryable,
+  resource: Resource<Stored>,
+  user: User,
+  { since, after, limit }: { since: string; after?: Position; limit: number },
+) {
+  const table = raw(resource.table);
+  return db.all<ChangedRow>(sql`
+    SELECT ${resource.columns(user, 'many')}, ${table}.changed_xid AS "changedXid"
+    FROM ${table} ${resource.joins ?? empty}
+    WHERE ${changedSince(resource, user, since, after)}
+    ORDER BY ${table}.changed_xid, ${table}.id LIMIT ${limit}`);
+}
+
+export async function countChanged(
+  db: Queryable,
+  resource: Resource<Stored>,
+  user: User,
+  since: string,
+): Promise<number> {
+  const { count } = await db.one<{ count: number }>(sql`
+    SELECT count(*) FROM ${raw(resource.table)} WHERE ${changedSince(resource, user, since)}`);
+  return count;
+}

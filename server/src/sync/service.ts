@@ -1,0 +1,103 @@
+import type { User } from '@runut/domain/account/account';
+import type { FeedKind, FeedPage } from '@runut/domain/sync/feed';
+import type { Database } from '../database/database';
+import { holds } from '../holds/queries';
+import { lots } from '../lots/queries';
+import { orchards } from '../orchards/queries';
+import { packingHouses } from '../packing-houses/queries';
+import { photos } from '../photos/queries';
+import { writeCursor } from '../records/cursor';
+import type { Resource, Stored } from '../records/resource';
+import { deliveries, shipments } from '../shipments/resources';
+import { BEFORE_EVERYTHING, readSnapshot, type FeedCursor } from './cursor';
+import { beginEpoch, countChanged, listChanged, readClock } from './queries';
+
+/** In the order that they are pulled. `weight` is the room that one record takes on a page. */
+const FEEDS: { kind: FeedKind; resource: Resource<Stored>; weight: number }[] = [
+  { kind: 'orchards', resource: orchards, weight: 1 },
+  { kind: 'packingHouses', resource: packingHouses, weight: 1 },
+  { kind: 'holds', resource: holds, weight: 1 },
+  { kind: 'shipments', resource: shipments, weight: 40 },
+  { kind: 'deliveries', resource: deliveries, weight: 1 },
+  { kind: 'lots', resource: lots, weight: 1 },
+  { kind: 'photos', resource: photos, weight: 1 },
+];
+
+type Pull = NonNullable<FeedCursor['pull']>;
+
+async function currentClock(db: Database) {
+  const clock = await readClock(db);
+  if (clock.isSameDatabase) return clock;
+  const tables = FEEDS.map(({ resource }) => resource.table);
+  await db.transaction((tx) => beginEpoch(tx, tables));
+  return readClock(db);
+}
+
+function reasonToReset(
+  cursor: FeedCursor,
+  now: { epoch: string; scope: string; snapshot: string },
+) {
+  const isFromTheFuture =
+    readSnapshot(cursor.pull?.began ?? cursor.since).xmax > readSnapshot(now.snapshot).xmax;
+  if (cursor.epoch !== now.epoch || isFromTheFuture) return 'restored';
+  return cursor.scope === now.scope ? null : 'access';
+}
+
+/** Fills one page, and says where the next starts if this one is full. */
+async function fillPage(db: Database, user: User, since: string, pull: Pull, size: number) {
+  const changed: Record<string, Stored[]> = {};
+  const deleted: FeedPage['deleted'] = {};
+  let room = size;
+  for (const [feed, { kind, resource, weight }] of FEEDS.entries()) {
+    if (feed < pull.feed || !resource.visibility[user.role]) continue;
+    const limit = Math.ceil(Math.max(room, 1) / weight);
+    const after = feed === pull.feed ? pull.after : undefined;
+    const rows = await listChanged(db, resource, user, { since, after, limit });
+    for (const { changedXid: _xid, ...record } of rows) {
+      if (record.deletedAt) (deleted[kind] ??= []).push(record.id);
+      else (changed[kind] ??= []).push(record);
+    }
+    const last = rows[limit - 1];
+    if (last) {
+      return {
+        changed,
+        deleted,
+        next: { ...pull, feed, after: { xid: last.changedXid, id: last.id } },
+      };
+    }
+    room -= rows.length * weight;
+  }
+  return { changed, deleted };
+}
+
+async function countAll(db: Database, user: User, since: string): Promise<number> {
+  let total = 0;
+  for (const { resource } of FEEDS) total += await countChanged(db, resource, user, since);
+  return total;
+}
+
+export async function pullChanges(
+  db: Database,
+  user: User,
+  given: FeedCursor | undefined,
+  size: number,
+): Promise<FeedPage> {
+  const { epoch, snapshot } = await currentClock(db);
+  const scope = [user.id, user.role, user.regionCode].join('/');
+  const reset = given ? reasonToReset(given, { epoch, scope, snapshot }) : null;
+  const cursor = reset ? undefined : given;
+  const since = cursor?.since ?? BEFORE_EVERYTHING;
+  const pull = cursor?.pull ?? { began: snapshot, feed: 0 };
+
+  const { changed, deleted, next } = await fillPage(db, user, since, pull, size);
+  const nextCursor: FeedCursor = { epoch, scope, since: next ? since : pull.began, pull: next };
+  return {
+    reset,
+    changed,
+    deleted,
+    total: next && !cursor?.pull ? await countAll(db, user, since) : null,
+    hasMore: next !== undefined,
+    nextCursor: writeCursor(nextCursor),
+    user,
+  };
+}
