@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import type { Queryable } from '../database/database';
 import { USER_COLUMNS } from '../users/queries';
 
-const LIFETIMES = { access: '15 minutes', refresh: '60 days', console: '8 hours' };
+export const LIFETIMES = { access: '15 minutes', refresh: '60 days', console: '8 hours' };
 type TokenKind = keyof typeof LIFETIMES;
 
 const hashOf = (token: string): Buffer => createHash('sha256').update(token).digest();
@@ -15,6 +15,12 @@ export const findUserByToken = (db: Queryable, kind: TokenKind, token: string) =
     JOIN sessions ON sessions.id = tokens.session_id
     JOIN users ON users.id = sessions.user_id
     WHERE hash = ${hashOf(token)} AND kind = ${kind} AND expires_at > now() AND users.active`);
+
+/** Locks an account, unless it was deactivated or given another password since it was read. */
+export const lockLogin = (tx: Queryable, login: { id: string; passwordHash: string }) =>
+  tx.first<User>(sql`
+    SELECT ${USER_COLUMNS} FROM users
+    WHERE id = ${login.id} AND password_hash = ${login.passwordHash} AND active FOR NO KEY UPDATE`);
 
 export async function insertSession(tx: Queryable, userId: string): Promise<string> {
   const { id } = await tx.one<{ id: string }>(

@@ -1,7 +1,8 @@
 import { credentials, passwordChange, refreshRequest } from '@runut/domain/account/account';
 import { NO_CONTENT, ok, route } from '../http/route';
 import { endSessionOf } from './queries';
-import { changePassword, refresh, signIn } from './service';
+import { signedInReply, tokensReply } from './replies';
+import { changePassword, refresh, signIn, startSession } from './service';
 
 export const authRoutes = [
   route({
@@ -10,7 +11,9 @@ export const authRoutes = [
     summary: 'Sign in',
     access: 'public',
     body: credentials,
-    handle: async ({ db, body }) => ok(await signIn(db, body)),
+    reply: signedInReply,
+    refusals: ['wrong_credentials', 'too_many_attempts'],
+    handle: async ({ db, body, request }) => ok(await signIn(db, body, request.ip, startSession)),
   }),
   route({
     method: 'post',
@@ -18,6 +21,8 @@ export const authRoutes = [
     summary: 'Exchange a refresh token for new tokens',
     access: 'public',
     body: refreshRequest,
+    reply: tokensReply,
+    refusals: ['signed_out'],
     handle: async ({ db, body }) => ok(await refresh(db, body.refreshToken)),
   }),
   route({
@@ -37,6 +42,9 @@ export const authRoutes = [
     summary: 'Change your password, which signs you out everywhere else',
     access: 'signedIn',
     body: passwordChange,
-    handle: async ({ db, user, body }) => ok(await changePassword(db, user, body)),
+    reply: signedInReply,
+    refusals: ['too_many_attempts'],
+    handle: async ({ db, user, body, request }) =>
+      ok(await changePassword(db, user, body, request.ip, startSession)),
   }),
 ];

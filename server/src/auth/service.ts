@@ -14,20 +14,23 @@ import {
   findUserByToken,
   insertSession,
   issueToken,
+  lockLogin,
   lockSessionOf,
   retireTokensBefore,
 } from './queries';
+import { throttled } from './throttle';
 
-/** The account that these credentials open, if any. */
-export async function checkCredentials(
-  db: Database,
-  { email, password }: Credentials,
-): Promise<User | undefined> {
+/** Opens a session of the app's or of the console's. */
+type Start<Session> = (tx: Queryable, user: User) => Promise<Session>;
+
+/** The account that these credentials open, if any. Every password is checked here. */
+async function checkCredentials(db: Database, { email, password }: Credentials, ip?: string) {
   const login = await findActiveLogin(db, email);
-  const matches = await passwordMatches(password, login?.passwordHash ?? UNMATCHABLE_HASH);
-  if (!login || !matches) return undefined;
-  const { passwordHash: _hash, ...user } = login;
-  return user;
+  const attempt = { ip, account: login?.id ?? email, target: login?.passwordHash ?? email };
+  const matches = await throttled(db, attempt, () =>
+    passwordMatches(password, login?.passwordHash ?? UNMATCHABLE_HASH),
+  );
+  return matches ? login : undefined;
 }
 
 const issueTokens = async (tx: Queryable, sessionId: string, parent?: string): Promise<Tokens> => ({
@@ -39,10 +42,20 @@ export async function startSession(tx: Queryable, user: User): Promise<SignedIn>
   return { ...(await issueTokens(tx, await insertSession(tx, user.id))), user };
 }
 
-export async function signIn(db: Database, credentials: Credentials): Promise<SignedIn> {
-  const user = await checkCredentials(db, credentials);
-  if (!user) throw new Problem('wrong_credentials');
-  return db.transaction((tx) => startSession(tx, user));
+export async function signIn<Session>(
+  db: Database,
+  credentials: Credentials,
+  ip: string | undefined,
+  start: Start<Session>,
+): Promise<Session> {
+  const login = await checkCredentials(db, credentials, ip);
+  if (!login) throw new Problem('wrong_credentials');
+  return db.transaction(async (tx) => {
+    // A reset during the slow check must not be outlived by a session on the old password.
+    const user = await lockLogin(tx, login);
+    if (!user) throw new Problem('wrong_credentials');
+    return start(tx, user);
+  });
 }
 
 export const refresh = (db: Database, refreshToken: string): Promise<Tokens> =>
@@ -56,19 +69,23 @@ export const refresh = (db: Database, refreshToken: string): Promise<Tokens> =>
   });
 
 /** Ends every session of the account and starts a new one for the caller. */
-export async function changePassword(
+export async function changePassword<Session>(
   db: Database,
-  user: User,
+  { email }: User,
   change: PasswordChange,
-): Promise<SignedIn> {
-  if (!(await checkCredentials(db, { email: user.email, password: change.currentPassword }))) {
+  ip: string | undefined,
+  start: Start<Session>,
+): Promise<Session> {
+  const login = await checkCredentials(db, { email, password: change.currentPassword }, ip);
+  if (!login) {
     throw new Problem('invalid_input', { fields: { currentPassword: { code: 'wrong_password' } } });
   }
   const password = {
     passwordHash: await hashPassword(change.newPassword),
     mustChangePassword: false,
   };
-  return db.transaction(async (tx) =>
-    startSession(tx, await setPassword(tx, user.id, user.id, password)),
-  );
+  return db.transaction(async (tx) => {
+    if (!(await lockLogin(tx, login))) throw new Problem('signed_out');
+    return start(tx, await setPassword(tx, login.id, login.id, password));
+  });
 }

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import type { Sql } from 'sql-template-tag';
-import { asProblem, isDeadlock } from './errors';
+import { fail, isDeadlock } from './errors';
 
 /** Somewhere to run SQL: the pool, or one transaction. */
 export interface Queryable {
@@ -15,10 +15,19 @@ export interface Queryable {
 export interface Database extends Queryable {
   /** Runs `work` again if PostgreSQL picks it as a deadlock's victim, so it must only do SQL. */
   transaction<Result>(work: (tx: Queryable) => Promise<Result>): Promise<Result>;
+  /** For a library that brings its own SQL. */
+  pool: pg.Pool;
   close(): Promise<void>;
 }
 
 const DEADLOCK_TRIES = 4;
+
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  // Without these, a query to a machine that lost power would wait for ever.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 const { builtins } = pg.types;
 const types = new pg.TypeOverrides();
@@ -34,10 +43,6 @@ function nameOf(text: string): string {
   const name = statementNames.get(text) ?? `runut_${statementNames.size}`;
   statementNames.set(text, name);
   return name;
-}
-
-function fail(error: unknown): never {
-  throw asProblem(error) ?? error;
 }
 
 function queryable(client: pg.Pool | pg.PoolClient): Queryable {
@@ -61,7 +66,7 @@ function queryable(client: pg.Pool | pg.PoolClient): Queryable {
 }
 
 export function openDatabase(connectionString: string): Database {
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, connectionString, types });
   // A cut connection fails its query and leaves the pool. Unheard, its event would end the process.
   const heard = () => undefined;
   pool.on('error', heard).on('connect', (client) => client.on('error', heard));
@@ -93,6 +98,7 @@ export function openDatabase(connectionString: string): Database {
         }
       }
     },
+    pool,
     close: () => pool.end(),
   };
 }

@@ -37,3 +37,7 @@ export function asProblem(error: unknown): Problem | undefined {
   }
   return undefined;
 }
+
+export function fail(error: unknown): never {
+  throw asProblem(error) ?? error;
+}

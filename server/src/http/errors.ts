@@ -5,7 +5,10 @@ import type { Logger } from 'pino';
 
 /** What to tell the caller about an error. One that is not theirs to fix is logged. */
 export function problemFor(error: unknown, log: Logger, response: Response): Problem {
-  if (error instanceof Problem && error.status < 500) return error;
+  if (error instanceof Problem && error.status < 500) {
+    if (error.status === 429) response.set('Retry-After', String(error.params?.seconds));
+    return error;
+  }
 
   // Express and its body readers mark what the caller got wrong with a 4xx status.
   const { status = 500, limit = 0 } = error as { status?: number; limit?: number };
@@ -26,7 +29,5 @@ export const answerErrors =
       next(problem);
       return;
     }
-    if (problem.code === 'too_many_attempts')
-      response.set('Retry-After', String(problem.params?.seconds));
     response.status(problem.status).json(problem);
   };

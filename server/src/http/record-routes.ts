@@ -3,6 +3,7 @@ import type { Permission } from '@runut/domain/account/permissions';
 import type { Sql } from 'sql-template-tag';
 import type { z } from 'zod';
 import type { Queryable } from '../database/database';
+import { pageOf } from '../openapi/shape';
 import type { PageQuery } from '../records/cursor';
 import { assertCurrent, list, lock, read, type Resource, type Stored } from '../records/resource';
 import { write } from '../records/write';
@@ -28,6 +29,7 @@ interface RecordRoutes<Item extends Stored, Create, Patch, Query> {
   path: string;
   noun: string;
   resource: Resource<Item>;
+  reply: z.ZodType<Item>;
   writers: Permission;
   schemas: { create: z.ZodType<Create>; patch: z.ZodType<Patch>; list: z.ZodType<Query> };
   filter?: (query: Query) => Sql;
@@ -43,7 +45,8 @@ export function recordRoutes<
   Patch extends { version?: number },
   Query extends PageQuery,
 >(definition: RecordRoutes<Item, Create, Patch, Query>): Route[] {
-  const { path, noun, resource, writers, schemas, filter, create, edit, remove } = definition;
+  const { path, noun, resource, reply, writers, schemas, filter, create, edit, remove } =
+    definition;
   return [
     route({
       method: 'get',
@@ -51,6 +54,7 @@ export function recordRoutes<
       summary: `List ${noun}s, newest first`,
       access: 'signedIn',
       query: schemas.list,
+      reply: pageOf(reply),
       bulky: true,
       handle: async ({ db, user, query }) =>
         ok(await list(db, resource, user, query, filter?.(query))),
@@ -60,6 +64,7 @@ export function recordRoutes<
       path: `${path}/:id`,
       summary: `Read one ${noun}`,
       access: 'signedIn',
+      reply,
       handle: async ({ db, user, id }) => ok(await read(db, resource, user, id)),
     }),
     route({
@@ -68,6 +73,8 @@ export function recordRoutes<
       summary: `Create one ${noun}`,
       access: writers,
       body: schemas.create,
+      reply,
+      creates: true,
       async handle(call) {
         const act = async (tx: Queryable) => ({ after: await create(tx, call.user, call.body) });
         return saved(await write(call, { resource, action: 'create', ownId: call.body.id, act }));
@@ -79,6 +86,7 @@ export function recordRoutes<
       summary: `Edit one ${noun}`,
       access: writers,
       body: schemas.patch,
+      reply,
       async handle(call) {
         const { version, ...fields } = call.body;
         const written = await changeRecord(call, resource, 'edit', (tx, before) => {

@@ -1,5 +1,6 @@
 import type { User } from '@runut/domain/account/account';
 import type { Permission } from '@runut/domain/account/permissions';
+import type { ProblemCode } from '@runut/domain/problem/catalogue';
 import type { Request, RequestHandler } from 'express';
 import type { z } from 'zod';
 import type { Idempotency } from '../audit/queries';
@@ -34,6 +35,12 @@ export interface Route<Body = unknown, Query = unknown, Who extends Access = Acc
   access: Who;
   body?: z.ZodType<Body>;
   query?: z.ZodType<Query>;
+  /** The JSON that it answers with, or the media types of a file. Without one it answers 204. */
+  reply?: z.ZodType | string[];
+  /** It answers 201 the first time, and 200 on a repeat. */
+  creates?: true;
+  /** Refusals beyond those that any call of its kind can meet. */
+  refusals?: ProblemCode[];
   /** Reads a multipart body, in place of the JSON reader. */
   multipart?: RequestHandler;
   /** The reply can be large enough to be worth compressing. */

@@ -3,6 +3,7 @@ import { recordId } from '@runut/domain/record';
 import sql from 'sql-template-tag';
 import { when } from '../database/fragments';
 import { recordRoutes } from '../http/record-routes';
+import { lotReply } from '../openapi/records';
 import { pageQuery } from '../records/cursor';
 import { lots } from './queries';
 import { changeLot, createLot, removeLot } from './service';
@@ -11,6 +12,7 @@ export const lotRoutes = recordRoutes({
   path: '/lots',
   noun: 'harvest lot',
   resource: lots,
+  reply: lotReply,
   writers: 'grow',
   schemas: {
     create: lotCreate,

@@ -4,6 +4,7 @@ import { completePlace, withEdit } from '@runut/domain/place/location';
 import { Problem } from '@runut/domain/problem/problem';
 import { assertNotHeld } from '../holds/queries';
 import { recordRoutes } from '../http/record-routes';
+import { packingHouseReply } from '../openapi/records';
 import { pageQuery } from '../records/cursor';
 import { softDelete } from '../records/resource';
 import {
@@ -18,6 +19,7 @@ export const packingHouseRoutes = recordRoutes({
   path: '/packing-houses',
   noun: 'packing house',
   resource: packingHouses,
+  reply: packingHouseReply,
   writers: 'pack',
   schemas: { create: packingHouseCreate, patch: packingHousePatch, list: pageQuery },
   create: (tx, user, { id = randomUUID(), ...fields }) =>

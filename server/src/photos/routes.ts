@@ -4,6 +4,8 @@ import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { NO_CONTENT, ok, route, saved } from '../http/route';
 import { lots } from '../lots/queries';
+import { photoReply, storedPhotoReply } from '../openapi/records';
+import { pageOf } from '../openapi/shape';
 import { pageQuery } from '../records/cursor';
 import { list, read } from '../records/resource';
 import { write } from '../records/write';
@@ -20,6 +22,8 @@ export const photoRoutes = [
     summary: 'Announce a photo that is still on the phone',
     access: 'grow',
     body: photoAnnouncement,
+    reply: photoReply,
+    creates: true,
     handle: (call) =>
       write(call, {
         resource: photos,
@@ -34,6 +38,8 @@ export const photoRoutes = [
     access: 'grow',
     multipart: readPhotoParts,
     body: photoUpload,
+    reply: storedPhotoReply,
+    creates: true,
     async handle(call) {
       const { file } = call.request;
       if (!file) throw new Problem('invalid_input', { fields: { photo: { code: 'required' } } });
@@ -51,6 +57,7 @@ export const photoRoutes = [
     summary: 'List the photos of a lot, announced ones included',
     access: 'signedIn',
     query: pageQuery,
+    reply: pageOf(photoReply),
     async handle({ db, user, id, query }) {
       await read(db, lots, user, id);
       return ok(await list(db, photos, user, query, sql`AND lot_id = ${id}`));
@@ -62,6 +69,7 @@ export const photoRoutes = [
     summary: 'The JPEG as uploaded, or its thumbnail',
     access: 'signedIn',
     query: z.object({ size: z.enum(['full', 'thumbnail']).default('full') }),
+    reply: ['image/jpeg'],
     async handle({ db, user, id, query }) {
       const photo = await read(db, photos, user, id);
       if (photo.uploadState !== 'done') throw new Problem('not_found');

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ok, route } from '../http/route';
 import { cursorText, readCursor } from '../records/cursor';
 import { feedCursor } from './cursor';
+import { feedPageReply } from './reply';
 import { pullChanges } from './service';
 
 const PAGE_SIZE = 2000;
@@ -16,6 +17,7 @@ export const syncRoutes = [
       cursor: cursorText,
       limit: z.coerce.number().int().min(1).max(PAGE_SIZE).default(PAGE_SIZE),
     }),
+    reply: feedPageReply,
     bulky: true,
     handle: async ({ db, user, query }) =>
       ok(await pullChanges(db, user, readCursor(feedCursor, query.cursor), query.limit)),
