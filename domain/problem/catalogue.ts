@@ -188,6 +188,18 @@ export const PROBLEMS = {
     id: 'Data ini sudah ditahan.',
     zh: '此项已被暂扣。',
   },
+  findings_changed: {
+    status: 409,
+    en: 'This shipment has findings that you have not seen. Read them, then decide again.',
+    id: 'Pengiriman ini memiliki temuan yang belum Anda lihat. Baca dahulu, lalu putuskan lagi.',
+    zh: '该货运有您尚未查看的疑点，请查看后重新决定。',
+  },
+  recall_too_long: {
+    status: 413,
+    en: 'This list would have more than {{limit}} rows. Start from a lot or a shipment.',
+    id: 'Daftar ini akan melebihi {{limit}} baris. Mulailah dari satu lot atau pengiriman.',
+    zh: '该清单将超过 {{limit}} 行，请从单个批次或货运开始。',
+  },
   last_sysadmin: {
     status: 422,
     en: 'The last system administrator cannot be removed.',

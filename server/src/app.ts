@@ -1,5 +1,6 @@
 import { Problem } from '@runut/domain/problem/problem';
 import express, { type Express } from 'express';
+import { consoleRouter } from './console/routes';
 import type { Context } from './context';
 import { answerErrors } from './http/errors';
 import { mountRoutes } from './http/mount';
@@ -15,6 +16,7 @@ export function createApp(context: Context): Express {
 
   app.use(logRequests(context.log), securityHeaders);
   mountRoutes(app, context, API_ROUTES);
+  app.use('/admin', consoleRouter(context));
   app.use(() => {
     throw new Problem('not_found');
   });

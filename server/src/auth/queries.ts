@@ -65,3 +65,10 @@ export const endSessionOf = (db: Queryable, token: string) =>
 
 export const endSessionsOf = (tx: Queryable, userId: string) =>
   tx.run(sql`DELETE FROM sessions WHERE user_id = ${userId}`);
+
+export async function clearExpiredSessions(tx: Queryable): Promise<void> {
+  await tx.run(sql`
+    DELETE FROM sessions
+    WHERE NOT EXISTS (SELECT FROM tokens WHERE session_id = sessions.id AND expires_at > now())`);
+  await tx.run(sql`DELETE FROM tokens WHERE expires_at <= now()`);
+}

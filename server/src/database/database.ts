@@ -65,8 +65,8 @@ function queryable(client: pg.Pool | pg.PoolClient): Queryable {
   };
 }
 
-export function openDatabase(connectionString: string): Database {
-  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, connectionString, types });
+export function openDatabase(connectionString: string, max?: number): Database {
+  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, connectionString, max, types });
   // A cut connection fails its query and leaves the pool. Unheard, its event would end the process.
   const heard = () => undefined;
   pool.on('error', heard).on('connect', (client) => client.on('error', heard));

@@ -2,6 +2,7 @@ import { Problem } from '@runut/domain/problem/problem';
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
+const DATA_EXCEPTIONS = '22';
 const DEADLOCK = '40P01';
 
 const DUPLICATES: Record<string, () => Problem> = {
@@ -11,8 +12,8 @@ const DUPLICATES: Record<string, () => Problem> = {
   audit_log_key_unique: () => new Problem('idempotency_key_reused'),
 };
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const OUTAGE_STATES = /^(08|53|57)/;
+// Connection exception, insufficient resources, operator intervention; a standby not yet promoted.
+const OUTAGE_STATES = /^(08|53|57|25006)/;
 // pg gives these no code.
 const OUTAGE_MESSAGES =
   /Connection terminated|not queryable|timeout exceeded when trying to connect/;
@@ -40,4 +41,15 @@ export function asProblem(error: unknown): Problem | undefined {
 
 export function fail(error: unknown): never {
   throw asProblem(error) ?? error;
+}
+
+/** An error as it may be logged. PostgreSQL quotes the value it refuses, and in `detail` whole rows. */
+export function describeFault(error: unknown): string {
+  const fault = error instanceof Problem ? (error.cause ?? error) : error;
+  if (!(fault instanceof Error)) return String(fault);
+  const stack = fault.stack ?? fault.message;
+  const isOfValue = fault instanceof pg.DatabaseError && fault.code?.startsWith(DATA_EXCEPTIONS);
+  return isOfValue
+    ? stack.replace(fault.message, `value refused, SQLSTATE ${fault.code ?? ''}`)
+    : stack;
 }

@@ -2,6 +2,7 @@ import { Problem } from '@runut/domain/problem/problem';
 import { REQUEST_ID_HEADER } from '@runut/domain/sync/feed';
 import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
+import { describeFault } from '../database/errors';
 
 /** What to tell the caller about an error. One that is not theirs to fix is logged. */
 export function problemFor(error: unknown, log: Logger, response: Response): Problem {
@@ -15,8 +16,7 @@ export function problemFor(error: unknown, log: Logger, response: Response): Pro
   if (status === 413) return new Problem('too_large', { params: { limit } });
   if (status < 500) return new Problem('unreadable_request');
 
-  // Only the stack: the other fields of a database error can quote a whole row.
-  const { stack } = (error instanceof Problem ? (error.cause ?? error) : error) as Error;
+  const stack = describeFault(error);
   log.error({ requestId: response.get(REQUEST_ID_HEADER), stack }, 'request failed');
   return error instanceof Problem ? error : new Problem('server_fault');
 }

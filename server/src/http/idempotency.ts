@@ -14,5 +14,6 @@ export function readIdempotency(request: Request, body: unknown): Idempotency | 
   // The version is left out: the same edit, sent again after a pull, names a newer one.
   const content = JSON.stringify({ ...(body as object), version: undefined });
   const hash = createHash('sha256').update(`${request.method} ${request.path} ${content}`);
+  if (request.file) hash.update(request.file.buffer);
   return { key, digest: hash.digest().subarray(0, 8) };
 }

@@ -1,20 +1,17 @@
-import { promisify } from 'node:util';
 import type { User } from '@runut/domain/account/account';
 import { may } from '@runut/domain/account/permissions';
 import { Problem } from '@runut/domain/problem/problem';
 import { validate } from '@runut/domain/problem/validate';
 import { recordId } from '@runut/domain/record';
 import compression from 'compression';
-import express, { type Express, type Request, type RequestHandler } from 'express';
+import type { Express, Request, RequestHandler } from 'express';
 import { findUserByToken } from '../auth/queries';
 import type { Context } from '../context';
 import { orNotFound } from '../records/resource';
+import { readJson, uploadReader } from './body';
 import { readIdempotency } from './idempotency';
 import type { Route } from './route';
 
-const MAX_JSON_BYTES = 200_000;
-
-const readJson = express.json({ limit: MAX_JSON_BYTES });
 const compress = compression();
 
 async function admit(
@@ -31,10 +28,11 @@ async function admit(
 }
 
 function handlerFor(context: Context, route: Route): RequestHandler {
-  const readBody = promisify(route.multipart ?? readJson);
+  const readBody = route.upload ? uploadReader(route.upload) : readJson;
   return async (request, response) => {
     // The body is read only after this, so a stranger cannot make the server buffer anything.
     const user = await admit(context, route, request);
+    response.locals.userId = user?.id;
     const id = 'id' in request.params ? orNotFound(recordId.safeParse(request.params.id).data) : '';
     if (route.body) await readBody(request, response);
     const body = route.body && validate(route.body, request.body ?? {});

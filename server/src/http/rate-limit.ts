@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { Problem } from '@runut/domain/problem/problem';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import type { Database } from '../database/database';
+import sql from 'sql-template-tag';
+import type { Database, Queryable } from '../database/database';
 import { fail } from '../database/errors';
 
 interface Limit {
@@ -41,6 +42,9 @@ export function limiter(db: Database, { name, points, seconds }: Limit) {
     isRunning: async (key: string) => (await store.get(digestOf(key)).catch(fail)) !== null,
   };
 }
+
+export const clearExpiredLimits = (tx: Queryable) =>
+  tx.run(sql`DELETE FROM rate_limits WHERE expire <= ${Date.now()}`);
 
 /** What to count a caller under. An IPv6 subscriber has a whole /56 to pick addresses from. */
 export function networkOf(ip = ''): string {

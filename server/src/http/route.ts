@@ -1,11 +1,12 @@
 import type { User } from '@runut/domain/account/account';
 import type { Permission } from '@runut/domain/account/permissions';
 import type { ProblemCode } from '@runut/domain/problem/catalogue';
-import type { Request, RequestHandler } from 'express';
+import type { Request } from 'express';
 import type { z } from 'zod';
 import type { Idempotency } from '../audit/queries';
 import type { Context } from '../context';
 import type { Written } from '../records/write';
+import type { Upload } from './body';
 
 type Access = Permission | 'signedIn' | 'public';
 
@@ -41,8 +42,8 @@ export interface Route<Body = unknown, Query = unknown, Who extends Access = Acc
   creates?: true;
   /** Refusals beyond those that any call of its kind can meet. */
   refusals?: ProblemCode[];
-  /** Reads a multipart body, in place of the JSON reader. */
-  multipart?: RequestHandler;
+  /** Set where the body is multipart, with this file beside its fields. */
+  upload?: Upload;
   /** The reply can be large enough to be worth compressing. */
   bulky?: true;
   handle(call: Call<Body, Query, Who extends 'public' ? undefined : User>): Promise<Reply>;

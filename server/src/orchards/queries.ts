@@ -58,11 +58,13 @@ export const hasLots = (tx: Queryable, orchardId: string) =>
   tx.exists(sql`SELECT FROM lots WHERE orchard_id = ${orchardId} AND deleted_at IS NULL LIMIT 1`);
 
 /** Sends the phones every lot and unfrozen shipment that shows this orchard's name. */
-export const resendWhatShowsOrchard = (tx: Queryable, orchardId: string) =>
-  tx.run(sql`
-    WITH resent AS (
-      UPDATE lots SET changed_xid = DEFAULT WHERE orchard_id = ${orchardId} AND deleted_at IS NULL
-      RETURNING id)
+export async function resendWhatShowsOrchard(tx: Queryable, orchardId: string): Promise<void> {
+  const itsLots = sql`SELECT id FROM lots WHERE orchard_id = ${orchardId} AND deleted_at IS NULL`;
+  await tx.run(sql`
+    UPDATE lots SET changed_xid = DEFAULT WHERE id IN (${itsLots} ORDER BY id FOR NO KEY UPDATE)`);
+  // A statement of its own, so that it sees a shipment that the first one had to wait for.
+  await tx.run(sql`
     UPDATE shipments SET changed_xid = DEFAULT
-    WHERE frozen_house_name IS NULL
-      AND id IN (SELECT shipment_id FROM shipment_lots JOIN resent ON resent.id = lot_id)`);
+    WHERE frozen_house_name IS NULL AND id IN (
+      SELECT shipment_id FROM shipment_lots WHERE lot_id IN (${itsLots}) AND deleted_at IS NULL)`);
+}

@@ -46,11 +46,15 @@ export const hasShipments = (tx: Queryable, houseId: string) =>
   tx.exists(sql`
     SELECT FROM shipments WHERE packing_house_id = ${houseId} AND deleted_at IS NULL LIMIT 1`);
 
-/** Sends the phones every unfrozen shipment that shows this house's name, and its growers' view. */
+/**
+ * Sends the phones every shipment that shows this house's name, and its growers' view. That takes in
+ * submitted ones, since an officer may be returning one at this moment.
+ */
 export const resendWhatShowsHouse = (tx: Queryable, houseId: string) =>
   tx.run(sql`
     WITH resent AS (
       UPDATE shipments SET changed_xid = DEFAULT
-      WHERE packing_house_id = ${houseId} AND frozen_house_name IS NULL AND deleted_at IS NULL
+      WHERE packing_house_id = ${houseId} AND deleted_at IS NULL
+        AND qc_status NOT IN ('passed', 'failed')
       RETURNING id)
     UPDATE shipment_lots SET changed_xid = DEFAULT WHERE shipment_id IN (SELECT id FROM resent)`);

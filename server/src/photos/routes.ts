@@ -1,4 +1,4 @@
-import { photoAnnouncement, photoUpload } from '@runut/domain/photo/photo';
+import { MAX_PHOTO_BYTES, photoAnnouncement, photoUpload } from '@runut/domain/photo/photo';
 import { Problem } from '@runut/domain/problem/problem';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
@@ -11,7 +11,6 @@ import { list, read } from '../records/resource';
 import { write } from '../records/write';
 import { readFile } from './files';
 import { readJpeg, thumbnailOf } from './jpeg';
-import { readPhotoParts } from './multipart';
 import { photos } from './queries';
 import { removePhoto, reservePhoto, storePhoto } from './service';
 
@@ -36,7 +35,7 @@ export const photoRoutes = [
     path: '/lots/:id/photos',
     summary: 'Upload a stamped JPEG',
     access: 'grow',
-    multipart: readPhotoParts,
+    upload: { field: 'photo', mediaType: 'image/jpeg', maxBytes: MAX_PHOTO_BYTES },
     body: photoUpload,
     reply: storedPhotoReply,
     creates: true,

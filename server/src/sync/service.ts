@@ -25,7 +25,8 @@ const FEEDS: { kind: FeedKind; resource: Resource<Stored>; weight: number }[] = 
 
 type Pull = NonNullable<FeedCursor['pull']>;
 
-async function currentClock(db: Database) {
+/** Where the feed stands. It begins a new epoch if the database is a restored one. */
+export async function currentClock(db: Database) {
   const clock = await readClock(db);
   if (clock.isSameDatabase) return clock;
   const tables = FEEDS.map(({ resource }) => resource.table);

@@ -1,0 +1,35 @@
+import { promisify } from 'node:util';
+import { Problem } from '@runut/domain/problem/problem';
+import express, { type Request, type Response } from 'express';
+import multer from 'multer';
+
+export const MAX_JSON_BYTES = 200_000;
+
+const FORM_LIMITS = {
+  files: 1,
+  parts: 20,
+  fieldNameSize: 100,
+  fieldSize: 200,
+  fieldNestingDepth: 0,
+};
+
+/** The one file of a multipart body. */
+export interface Upload {
+  field: string;
+  mediaType: string;
+  maxBytes: number;
+}
+
+// Whatever type the caller named: a body left unread would make an edit succeed and change nothing.
+export const readJson = promisify(express.json({ limit: MAX_JSON_BYTES, type: () => true }));
+
+export function uploadReader({ field, maxBytes }: Upload) {
+  const limits = { ...FORM_LIMITS, fileSize: maxBytes };
+  const readParts = promisify(multer({ limits }).single(field));
+  return (request: Request, response: Response) =>
+    readParts(request, response).catch((error: unknown) => {
+      throw error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE'
+        ? new Problem('too_large', { params: { limit: maxBytes } })
+        : new Problem('unreadable_request');
+    });
+}
