@@ -14,8 +14,13 @@ const password = randomUUID();
 let passwordHash;
 
 /** The real server on a free loopback port, with a database of its own. */
-export async function startTestServer({ environment = {}, wrap = (app) => app } = {}) {
-  const database = await createScratchDatabase();
+export async function startTestServer({
+  environment = {},
+  wrap = (app) => app,
+  logTo = undefined,
+  createDatabase = createScratchDatabase,
+} = {}) {
+  const database = await createDatabase();
   const http = createServer().listen(0, '127.0.0.1');
   await once(http, 'listening');
   const url = `http://127.0.0.1:${http.address().port}`;
@@ -26,6 +31,7 @@ export async function startTestServer({ environment = {}, wrap = (app) => app } 
       LOG_LEVEL: 'error',
       ...environment,
     }),
+    logTo,
   );
   http.on('request', wrap(createApp(context)));
 
