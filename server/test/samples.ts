@@ -20,7 +20,7 @@ export const orchardInput = (more = {}) => ({
   ...more,
 });
 
-export const lotInput = (orchardId, more = {}) => ({
+export const lotInput = (orchardId: string, more = {}) => ({
   orchardId,
   harvestDate: today(),
   estWeightKg: 500,
@@ -36,7 +36,7 @@ export const houseInput = (more = {}) => ({
   ...more,
 });
 
-export const shipmentInput = (packingHouseId, lotIds, more = {}) => ({
+export const shipmentInput = (packingHouseId: string, lotIds: string[], more = {}) => ({
   packingHouseId,
   buyerName: 'Guangxi Fresh Import Co.',
   buyerCountry: 'CN',
@@ -55,7 +55,7 @@ export const sampleJpeg = () =>
     .jpeg()
     .toBuffer();
 
-export function photoForm(bytes, more = {}) {
+export function photoForm(bytes: Uint8Array, more = {}) {
   const form = new FormData();
   const fields = { takenAt: new Date().toISOString(), ...PLACE, ...more };
   for (const [name, value] of Object.entries(fields)) form.set(name, String(value));
