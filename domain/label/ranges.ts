@@ -1,10 +1,19 @@
 import { toGrams } from '../input/weight';
-import type { LabelRun, Load, Shipment } from '../shipment/shipment';
+import type { LabelRun, Load, Shipment, ShipmentLot } from '../shipment/shipment';
 import { labelSerial, verifyUrl, type BoxRange, type IssuedRange } from './label';
 
 /** Null (one label a lot) for any split that comes to the same, so that it counts as a reprint. */
 export const canonicalSplit = (loads: readonly Load[], boxesPerLabel?: number | null) =>
   boxesPerLabel && loads.some(({ boxes }) => boxes > boxesPerLabel) ? boxesPerLabel : null;
+
+/** The run that already holds the serials of a split. */
+export function issuedRun(
+  { lots, labelRuns }: Pick<Shipment, 'lots' | 'labelRuns'>,
+  boxesPerLabel?: number | null,
+): LabelRun | undefined {
+  const split = canonicalSplit(lots, boxesPerLabel);
+  return labelRuns.find((run) => run.boxesPerLabel === split);
+}
 
 export const labelCount = (loads: readonly Load[], boxesPerLabel: number | null): number =>
   loads.reduce((count, { boxes }) => count + Math.ceil(boxes / (boxesPerLabel ?? boxes)), 0);
@@ -33,18 +42,29 @@ export function* boxRanges<Lot extends Load>(
   }
 }
 
+type Numbering = Pick<LabelRun, 'boxesPerLabel' | 'firstNumber' | 'verifyBaseUrl'>;
+
+/** The serial of the label that comes after `labelsBefore` others in its run. */
+export function serialOf(
+  { shortId }: Pick<Shipment, 'shortId'>,
+  run: Numbering,
+  { lotCode }: Pick<ShipmentLot, 'lotCode'>,
+  labelsBefore: number,
+) {
+  const number = run.firstNumber + labelsBefore;
+  const serial = labelSerial(lotCode, shortId, number);
+  return { number, serial, verifyUrl: verifyUrl(run.verifyBaseUrl, serial) };
+}
+
 /**
  * The labels of a run. The server stores these, and a phone works the same ones out again to print
- * offline, so what this yields for an existing run must never change.
+ * offline, so the ranges and serials of an existing run must never change.
  */
-export function* labelsOfRun(
+export const labelsOfRun = (
   shipment: Pick<Shipment, 'shortId' | 'lots'>,
-  run: Pick<LabelRun, 'boxesPerLabel' | 'firstNumber' | 'verifyBaseUrl'>,
-): Generator<IssuedRange> {
-  let number = run.firstNumber;
-  for (const [range, lot] of boxRanges(shipment.lots, run.boxesPerLabel)) {
-    const serial = labelSerial(lot.lotCode, shipment.shortId, number);
-    yield { ...range, number, serial, verifyUrl: verifyUrl(run.verifyBaseUrl, serial) };
-    number += 1;
-  }
-}
+  run: Numbering,
+): IssuedRange[] =>
+  Array.from(boxRanges(shipment.lots, run.boxesPerLabel), ([range, lot], labelsBefore) => ({
+    ...range,
+    ...serialOf(shipment, run, lot, labelsBefore),
+  }));
