@@ -43,6 +43,11 @@ export function limiter(db: Database, { name, points, seconds }: Limit) {
   };
 }
 
+/** Whether a key has counted more than `count` in this period, as part of another statement. */
+export const hasCountedPast = ({ name }: Limit, key: string, count: number) => sql`EXISTS (
+  SELECT FROM rate_limits
+  WHERE key = ${`${name}:${digestOf(key)}`} AND points > ${count} AND expire > ${Date.now()})`;
+
 export const clearExpiredLimits = (tx: Queryable) =>
   tx.run(sql`DELETE FROM rate_limits WHERE expire <= ${Date.now()}`);
 

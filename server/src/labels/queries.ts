@@ -31,6 +31,10 @@ export const insertRun = (tx: Queryable, run: Omit<ShipmentRun, 'id' | 'createdA
             ${run.verifyBaseUrl})
     RETURNING ${RUN_COLUMNS}`);
 
+/** Sends the shipment to the phones again with its new run. Its version stays: nothing was edited. */
+export const resendShipment = (tx: Queryable, shipmentId: string) =>
+  tx.run(sql`UPDATE shipments SET changed_xid = DEFAULT WHERE id = ${shipmentId}`);
+
 export function insertLabels(tx: Queryable, shipmentId: string, labels: IssuedRange[]) {
   const column = (field: keyof IssuedRange) => labels.map((label) => label[field]);
   return tx.run(sql`

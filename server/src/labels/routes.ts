@@ -2,6 +2,8 @@ import { labelRequest, type IssuedLabels } from '@runut/domain/label/label';
 import { recordId } from '@runut/domain/record';
 import { z } from 'zod';
 import { ok, route, saved } from '../http/route';
+import { issuedLabelsReply, labelReply } from '../openapi/records';
+import { pageOf } from '../openapi/shape';
 import { cursorText } from '../records/cursor';
 import { read } from '../records/resource';
 import { write } from '../records/write';
@@ -19,6 +21,9 @@ export const labelRoutes = [
     access: 'pack',
     body: labelRequest,
     query: z.object({ limit }),
+    reply: issuedLabelsReply,
+    creates: true,
+    refusals: ['not_passed', 'on_hold'],
     bulky: true,
     async handle(call) {
       const { db, user, body, query, settings } = call;
@@ -38,6 +43,7 @@ export const labelRoutes = [
     summary: 'List the labels issued for a shipment, in serial order',
     access: 'signedIn',
     query: z.object({ shipmentId: recordId, cursor: cursorText, limit }),
+    reply: pageOf(labelReply),
     bulky: true,
     async handle({ db, user, query }) {
       await read(db, shipments, user, query.shipmentId);

@@ -1,14 +1,14 @@
 import type { User } from '@runut/domain/account/account';
 import { holdableIds } from '@runut/domain/evidence/hold';
 import type { LabelRequest } from '@runut/domain/label/label';
-import { canonicalSplit, labelsOfRun } from '@runut/domain/label/ranges';
+import { canonicalSplit, issuedRun, labelsOfRun } from '@runut/domain/label/ranges';
 import { Problem } from '@runut/domain/problem/problem';
 import type { Queryable } from '../database/database';
 import { assertNotHeld } from '../holds/queries';
 import { lock } from '../records/resource';
 import type { Change } from '../records/write';
 import { shipments } from '../shipments/resources';
-import { insertLabels, insertRun, type ShipmentRun } from './queries';
+import { insertLabels, insertRun, resendShipment, type ShipmentRun } from './queries';
 
 /** Issues serials for a split. A split that already has serials keeps them. */
 export async function issueLabels(
@@ -21,16 +21,17 @@ export async function issueLabels(
   if (shipment.qcStatus !== 'passed') throw new Problem('not_passed');
   await assertNotHeld(tx, holdableIds(shipment));
 
-  const boxesPerLabel = canonicalSplit(shipment.lots, wanted);
-  const issued = shipment.labelRuns.find((run) => run.boxesPerLabel === boxesPerLabel);
+  const issued = issuedRun(shipment, wanted);
   if (issued) {
     const reprint = { ...issued, shipmentId };
     return { before: reprint, after: reprint };
   }
 
+  const boxesPerLabel = canonicalSplit(shipment.lots, wanted);
   const firstNumber = shipment.labelRuns.reduce((next, run) => next + run.labelCount, 1);
   const run = { shipmentId, boxesPerLabel, firstNumber, verifyBaseUrl };
-  const labels = [...labelsOfRun(shipment, run)];
+  const labels = labelsOfRun(shipment, run);
   await insertLabels(tx, shipmentId, labels);
+  await resendShipment(tx, shipmentId);
   return { after: await insertRun(tx, { ...run, labelCount: labels.length }) };
 }
