@@ -32,7 +32,12 @@ export interface Hold extends HoldTarget {
 /** What a hold touches, or would. */
 export interface HoldReach {
   shipments: number;
+  /** Every box of those shipments: a container is held whole. */
   boxes: number;
+  /** Those of the boxes that came from the target itself. */
+  ownBoxes: number;
+  /** Those of the shipments that have passed QC, and so may have left. */
+  passedShipments: number;
 }
 
 /** A standing hold on any of these ids holds the shipment. */

@@ -1,14 +1,15 @@
 import type { User } from '@runut/domain/account/account';
+import { findingsOnRecord, type InformedDecision } from '@runut/domain/evidence/finding';
 import { holdableIds } from '@runut/domain/evidence/hold';
 import {
   assertDecidable,
   assertPhotosArrived,
   assertSubmittable,
   isEditable,
-  type QcDecision,
 } from '@runut/domain/shipment/qc';
 import { lotIdsOf, type Shipment } from '@runut/domain/shipment/shipment';
 import type { Queryable } from '../database/database';
+import { standingFindings } from '../findings/service';
 import { assertNotHeld } from '../holds/queries';
 import { lockLots, recountClaims } from '../lots/queries';
 import { lotsAwaitingPhotos } from '../photos/queries';
@@ -33,6 +34,7 @@ export async function submit(tx: Queryable, actor: User, shipment: Shipment): Pr
     status: 'submitted',
     actor,
     reason: null,
+    findings: [],
   });
 }
 
@@ -40,7 +42,7 @@ export async function decide(
   tx: Queryable,
   actor: User,
   shipment: Shipment,
-  decision: QcDecision,
+  decision: InformedDecision,
 ): Promise<Shipment> {
   assertDecidable(shipment.qcStatus, decision);
   await lockLots(tx, lotIdsOf(shipment));
@@ -50,6 +52,7 @@ export async function decide(
     status: decision.qcStatus,
     actor,
     reason: decision.qcReason || null,
+    findings: findingsOnRecord(await standingFindings(tx, shipment), decision),
   };
   await markDecided(tx, step, { thaw: isEditable(step.status) });
   return finish(tx, shipment, step);

@@ -1,4 +1,5 @@
 import type { User } from '@runut/domain/account/account';
+import type { RecordedFinding } from '@runut/domain/evidence/finding';
 import type { PackingHouse } from '@runut/domain/packing-house/packing-house';
 import type { QcStatus } from '@runut/domain/shipment/qc';
 import { totalBoxes, type Load, type ShipmentFields } from '@runut/domain/shipment/shipment';
@@ -20,8 +21,12 @@ export const insertShipment = (
             ${shipment.destPort}, ${shipment.containerNo}, ${shipment.sealNo},
             ${shipment.plannedShipDate}, ${totalBoxes(shipment.lots)})`);
 
+/** Its lines go to the growers again too, since they show the packing house and the ship date. */
 export const updateShipment = (tx: Queryable, shipment: ShipmentFields & { id: string }) =>
   tx.run(sql`
+    WITH resent AS (
+      UPDATE shipment_lots SET changed_xid = DEFAULT
+      WHERE shipment_id = ${shipment.id} AND deleted_at IS NULL)
     UPDATE shipments
     SET packing_house_id = ${shipment.packingHouseId}, buyer_name = ${shipment.buyerName},
         buyer_country = ${shipment.buyerCountry}, dest_port = ${shipment.destPort},
@@ -71,6 +76,7 @@ export interface Step {
   status: QcStatus;
   actor: User;
   reason: string | null;
+  findings: RecordedFinding[];
 }
 
 /** Records a decision. `thaw` drops the frozen copy, so that corrections show. */
@@ -89,7 +95,8 @@ export const markDecided = (tx: Queryable, step: Step, { thaw }: { thaw: boolean
         frozen_house_reg_no = CASE WHEN NOT ${thaw} THEN frozen_house_reg_no END
     WHERE id = ${step.shipmentId}`);
 
-export const insertEvent = (tx: Queryable, { shipmentId, status, actor, reason }: Step) =>
+export const insertEvent = (tx: Queryable, { shipmentId, status, actor, reason, findings }: Step) =>
   tx.run(sql`
-    INSERT INTO shipment_events (shipment_id, status, actor_id, actor_name, reason)
-    VALUES (${shipmentId}, ${status}, ${actor.id}, ${actor.fullName}, ${reason})`);
+    INSERT INTO shipment_events (shipment_id, status, actor_id, actor_name, reason, findings)
+    VALUES (${shipmentId}, ${status}, ${actor.id}, ${actor.fullName}, ${reason},
+            ${JSON.stringify(findings)})`);

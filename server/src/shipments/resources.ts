@@ -4,8 +4,8 @@ import { isoTime } from '../database/fragments';
 import { pick } from '../records/pick';
 import type { Resource } from '../records/resource';
 
-const ITS_HOUSE = sql`JOIN packing_houses house ON house.id = shipments.packing_house_id`;
-const HOUSE_NAME = sql`coalesce(shipments.frozen_house_name, house.name)`;
+export const ITS_HOUSE = sql`JOIN packing_houses house ON house.id = shipments.packing_house_id`;
+export const HOUSE_NAME = sql`coalesce(shipments.frozen_house_name, house.name)`;
 
 const LOTS = sql`
   SELECT coalesce(json_agg(json_build_object(
