@@ -58,8 +58,8 @@ footer {
 }
 .verdict {
   display: grid;
-  grid-template-columns: 56px 1fr;
-  gap: 16px;
+  grid-template-columns: 48px 1fr;
+  gap: 14px;
   align-items: center;
   margin-bottom: 24px;
   padding: 20px;
@@ -88,7 +88,7 @@ li b {
 }
 h1 {
   color: var(--tone);
-  font-size: 1.125rem;
+  font-size: 1.0625rem;
   line-height: 1.3;
 }
 h1 :first-child {
@@ -163,6 +163,13 @@ button:active {
   outline: 3px solid var(--plum);
   outline-offset: 2px;
 }
-dd.serial {
-  font-size: 0.875rem;
+header,
+h2,
+dl,
+ol {
+  word-break: keep-all;
+}
+dd.serial,
+input:not(:focus) {
+  font-size: 0.8125rem;
 }
