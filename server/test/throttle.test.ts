@@ -24,9 +24,7 @@ const count = (items, wanted) => items.filter((item) => item === wanted).length;
 
 /** A try at the throttle itself, without the slow hash. */
 const attempt = (account, ip, isRight) =>
-  throttled(server.db, { ip, account, target: account }, async () => isRight).catch(
-    ({ code }) => code,
-  );
+  throttled(server.db, { ip, account }, async () => isRight).catch(({ code }) => code);
 
 test.each([
   ['an account', async () => (await addGrower()).user],
@@ -58,6 +56,10 @@ test('guesses stop neither the owner elsewhere nor a neighbour, and a reset lift
 
   const keys = await server.db.all(sql`SELECT key FROM rate_limits`);
   expect(JSON.stringify(keys)).not.toMatch(/example\.org|192\.0/);
+});
+
+test('the right password is taken however many times it is sent at once', async () => {
+  expect(count(await times(30, () => attempt('program', '192.0.2.10', true)), true)).toBe(30);
 });
 
 test('the stop ends with its period', async () => {

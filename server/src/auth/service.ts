@@ -26,7 +26,7 @@ type Start<Session> = (tx: Queryable, user: User) => Promise<Session>;
 /** The account that these credentials open, if any. Every password is checked here. */
 async function checkCredentials(db: Database, { email, password }: Credentials, ip?: string) {
   const login = await findActiveLogin(db, email);
-  const attempt = { ip, account: login?.id ?? email, target: login?.passwordHash ?? email };
+  const attempt = { ip, account: login?.id ?? email, passwordHash: login?.passwordHash };
   const matches = await throttled(db, attempt, () =>
     passwordMatches(password, login?.passwordHash ?? UNMATCHABLE_HASH),
   );

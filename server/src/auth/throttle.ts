@@ -17,17 +17,18 @@ const FAMILIAR = { name: 'familiar', points: 1, seconds: 90 * DAY };
 interface Attempt {
   ip: string | undefined;
   account: string;
-  /** What is being guessed at. A new password is a new target, so a reset lifts the throttle. */
-  target: string;
+  passwordHash?: string;
 }
 
-/** Runs `isRight` if the limits allow. It counts first, so guesses sent together cannot slip by. */
-export async function throttled(
+/** It counts before it checks, so that guesses sent together to several processes cannot slip by. */
+async function countAndCheck(
   db: Database,
-  { ip, account, target }: Attempt,
+  { ip, account, passwordHash = '' }: Attempt,
   isRight: () => Promise<boolean>,
 ): Promise<boolean> {
   const network = networkOf(ip);
+  // A new password is a new target, so a reset lifts the throttle.
+  const target = `${account} ${passwordHash}`;
   const familiar = { limit: limiter(db, FAMILIAR), key: `${network} ${account}` };
   const own = { limit: limiter(db, GUESS_LIMITS.accountFromNetwork), key: `${network} ${target}` };
   const shared = (await familiar.limit.isRunning(familiar.key))
@@ -51,4 +52,19 @@ export async function throttled(
   await giveBack(shared);
   await Promise.all([own, familiar].map(({ limit, key }) => limit.restart(key)));
   return true;
+}
+
+/** The latest try of each caller who has one under way in this process. */
+const underWay = new Map<string, Promise<boolean>>();
+
+/**
+ * Runs `isRight` if the limits allow. One caller's tries go in turn: a try counts as wrong until it
+ * has been checked, so a program that signed in many times at once would be refused.
+ */
+export function throttled(db: Database, attempt: Attempt, isRight: () => Promise<boolean>) {
+  const caller = `${networkOf(attempt.ip)} ${attempt.account}`;
+  const check = () => countAndCheck(db, attempt, isRight);
+  const outcome = underWay.get(caller)?.then(check, check) ?? check();
+  underWay.set(caller, outcome);
+  return outcome.finally(() => underWay.get(caller) === outcome && underWay.delete(caller));
 }

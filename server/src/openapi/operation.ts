@@ -44,7 +44,8 @@ function requestBodyOf({ body, upload }: Route, write: WriteSchema) {
   }
   const { field, mediaType, maxBytes } = upload;
   schema.properties = {
-    ...schema.properties,
+    // Every part arrives as text; what it has to mean is the schema's output.
+    ...write(body, 'output').properties,
     [field]: write(z.file().max(maxBytes).mime(mediaType)),
   };
   schema.required = [...(schema.required ?? []), field];

@@ -92,7 +92,7 @@ export async function softDelete<Item extends Stored>(
   return { ...item, ...deleted };
 }
 
-const listPosition = z.tuple([z.iso.datetime().startsWith('2'), recordId]);
+const listPosition = z.tuple([z.iso.datetime({ precision: 3 }).startsWith('2'), recordId]);
 
 /** A page of records, newest first. `filter` is further `AND` conditions. */
 export async function list<Item extends Stored>(

@@ -20,7 +20,7 @@ const snapshot = z
     );
   });
 
-const position = z.object({ xid: z.string().regex(/^\d{1,15}$/), id: recordId });
+const position = z.object({ xid: z.string().regex(/^[1-9]\d{0,14}$/), id: recordId });
 
 export const feedCursor = z.object({
   epoch: z.string(),

@@ -1,0 +1,70 @@
+import { Validator } from '@seriousme/openapi-schema-validator';
+import { afterAll, expect, test } from 'vitest';
+import { addLot, addOrchard } from './records';
+import { photoForm, sampleJpeg } from './samples';
+import { startTestServer } from './server';
+
+const server = await startTestServer();
+afterAll(server.close);
+const grower = await server.as('operator');
+const description = await server.stranger.must('GET', '/openapi.json');
+
+test('/openapi.json is valid OpenAPI 3.1', async () => {
+  const validator = new Validator();
+  expect(await validator.validate(structuredClone(description))).toEqual({ valid: true });
+  expect(validator.version).toBe('3.1');
+});
+
+test('every text and list that a call takes has a stated limit', () => {
+  const LIMITS = ['maxLength', 'maxItems', 'enum', 'pattern', 'format'];
+  function unlimited(node, path) {
+    if (typeof node !== 'object' || node === null) return [];
+    const isOpen =
+      ['string', 'array'].includes(node.type) && !LIMITS.some((limit) => limit in node);
+    const inner = Object.entries(node).flatMap(([key, value]) =>
+      unlimited(value, `${path}/${value?.name ?? key}`),
+    );
+    return isOpen ? [path, ...inner] : inner;
+  }
+  const operations = Object.values(description.paths).flatMap(Object.values);
+  expect(operations.length).toBeGreaterThan(40);
+  expect(
+    operations.flatMap(({ operationId, parameters, requestBody }) =>
+      unlimited({ parameters, requestBody }, operationId),
+    ),
+  ).toEqual([]);
+});
+
+test.each(['/health', '/verify', '/admin/sign-in', '/nowhere'])(
+  '%s sends HSTS and a strict policy',
+  async (path) => {
+    const { headers } = await server.stranger.get(path);
+    expect(headers.get('strict-transport-security')).toContain('max-age=31536000');
+    expect(headers.get('content-security-policy')).toContain("default-src 'none'");
+  },
+);
+
+test('an edit is made even when its JSON is sent under another content type', async () => {
+  const { id } = await addOrchard(grower);
+  const asCurlSends = { 'content-type': 'application/x-www-form-urlencoded' };
+  expect((await grower.patch(`/orchards/${id}`, { name: 'Baru' }, asCurlSends)).body.name).toBe(
+    'Baru',
+  );
+});
+
+test('a body past the limit is refused with that limit', async () => {
+  const { status, body } = await grower.post('/orchards', { name: 'x'.repeat(200_000) });
+  expect([status, body.params]).toEqual([413, { limit: 200_000 }]);
+});
+
+test('another photo under a used key is refused, not taken for a repeat', async () => {
+  const { id } = await addLot(grower);
+  const upload = async () =>
+    grower.post(
+      `/lots/${id}/photos`,
+      photoForm(await sampleJpeg(), { takenAt: '2026-09-15T06:30:00+08:00' }),
+      { 'idempotency-key': 'photo' },
+    );
+  expect((await upload()).status).toBe(201);
+  expect((await upload()).body.code).toBe('idempotency_key_reused');
+});
