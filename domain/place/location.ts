@@ -35,7 +35,10 @@ export const completePlace = (input: Point & Partial<Place>): Place => ({
 });
 
 /** A record after an edit. New coordinates never inherit the old fix's accuracy or source. */
-export function withEdit<Placed extends Place>(record: Placed, edit: Partial<Placed>): Placed {
+export function withEdit<Placed extends Place>(
+  record: Placed,
+  edit: NoInfer<Partial<Placed>>,
+): Placed {
   const { lat = record.lat, lng = record.lng } = edit;
   const moved = lat !== record.lat || lng !== record.lng;
   return { ...record, ...edit, ...(moved && completePlace({ ...edit, lat, lng })) };

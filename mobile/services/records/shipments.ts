@@ -1,0 +1,118 @@
+import {
+  assertDecidable,
+  assertEditable,
+  assertPhotosArrived,
+  assertSubmittable,
+  type QcDecision,
+} from '@runut/domain/shipment/qc';
+import {
+  lotIdsOf,
+  shipmentFields,
+  totalBoxes,
+  type Shipment,
+  type ShipmentFields,
+  type ShipmentLot,
+} from '@runut/domain/shipment/shipment';
+import type { Reader } from '../database/database';
+import { lotsAwaitingPhotos } from '../database/photos';
+import { findRecord } from '../database/records';
+import type { Session } from '../session/session';
+import { only } from '../sync/merge';
+import { editStep, firstVersion, requireRecord, save } from './save';
+
+const FIELDS = shipmentFields.keyof().options;
+
+const about = (shipment: Shipment) => ({
+  kind: 'shipments' as const,
+  recordId: shipment.id,
+  title: shipment.containerNo,
+  needs: [shipment.packingHouseId],
+});
+
+/** A form's fields, with the names and totals that the server will add. */
+async function filledIn(db: Reader, fields: ShipmentFields, known: readonly ShipmentLot[] = []) {
+  const house = await requireRecord(db, 'packingHouses', fields.packingHouseId);
+  const lots: ShipmentLot[] = [];
+  for (const load of fields.lots) {
+    const { lotCode, harvestDate, orchardId, orchardName, gaccRegNo, commodity, commodityOther } =
+      known.find(({ lotId }) => lotId === load.lotId) ??
+      (await requireRecord(db, 'lots', load.lotId));
+    lots.push({
+      ...load,
+      lotCode,
+      harvestDate,
+      orchardId,
+      orchardName,
+      gaccRegNo,
+      commodity,
+      commodityOther,
+    });
+  }
+  return {
+    ...fields,
+    lots,
+    totalBoxes: totalBoxes(lots),
+    regionCode: house.regionCode,
+    packingHouseName: house.name,
+    packingHouseRegNo: house.regNo,
+  };
+}
+
+export const addShipment = (session: Session, id: string, fields: ShipmentFields) =>
+  save(session, async (tx) => {
+    if (await findRecord(tx, 'shipments', id)) return undefined;
+    const effect = {
+      ...firstVersion(id),
+      ...(await filledIn(tx, fields)),
+      shortId: '',
+      qcStatus: 'draft',
+      qcReason: null,
+      qcOfficerId: null,
+      qcAt: null,
+      history: [],
+      labelRuns: [],
+    } satisfies Shipment;
+    return { ...about(effect), action: 'create', body: { ...fields, id }, effect };
+  });
+
+export const changeShipment = (session: Session, opened: Shipment, edit: Partial<ShipmentFields>) =>
+  save(session, async (tx) => {
+    const current = await requireRecord(tx, 'shipments', opened.id);
+    assertEditable(current.pendingStatus ?? current.qcStatus);
+    const edited = { ...opened, ...(await filledIn(tx, { ...opened, ...edit }, opened.lots)) };
+    return editStep('shipments', { opened, edited, fields: FIELDS }, about(edited));
+  });
+
+export const removeShipment = (session: Session, shipment: Shipment) =>
+  save(session, async (tx) => {
+    const current = await requireRecord(tx, 'shipments', shipment.id);
+    assertEditable(current.pendingStatus ?? current.qcStatus);
+    return { ...about(shipment), action: 'delete' };
+  });
+
+/** Submits the shipment as `seen`. If someone has changed it meanwhile, the server refuses. */
+export const submitShipment = (session: Session, seen: Shipment) =>
+  save(session, async (tx) => {
+    const current = await requireRecord(tx, 'shipments', seen.id);
+    assertSubmittable(current.pendingStatus ?? current.qcStatus);
+    assertPhotosArrived(await lotsAwaitingPhotos(tx, lotIdsOf(seen)));
+    return {
+      ...about(seen),
+      action: 'submit',
+      body: { version: seen.version },
+      seen: only({ ...seen }, [...FIELDS, 'qcAt']),
+      effect: { pendingStatus: 'submitted' },
+    };
+  });
+
+export const decideShipment = (session: Session, seen: Shipment, decision: QcDecision) =>
+  save(session, async (tx) => {
+    const current = await requireRecord(tx, 'shipments', seen.id);
+    assertDecidable(current.pendingStatus ?? current.qcStatus, decision);
+    return {
+      ...about(seen),
+      action: 'decide',
+      body: { ...decision, version: seen.version },
+      effect: { pendingStatus: decision.qcStatus },
+    };
+  });
