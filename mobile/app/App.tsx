@@ -1,0 +1,41 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { CrashBoundary } from '../component/ui/feedback/CrashBoundary';
+import { FeedbackProvider } from '../component/ui/feedback/FeedbackProvider';
+import { PAPER_THEME } from '../constants/theme';
+import type { Services } from '../services/services';
+import { RuntimeContext } from './context';
+import { Entrance } from './Entrance';
+import { createRuntime } from './runtime';
+
+export function App({ services }: { services: Services }) {
+  const [runtime] = useState(() => createRuntime(services));
+  return (
+    <GestureHandlerRootView>
+      <RuntimeContext value={runtime}>
+        <Provider store={runtime.store}>
+          <I18nextProvider i18n={runtime.i18n}>
+            <SafeAreaProvider>
+              <KeyboardProvider>
+                <PaperProvider theme={PAPER_THEME}>
+                  <FeedbackProvider>
+                    <StatusBar style="dark" />
+                    <CrashBoundary>
+                      <Entrance />
+                    </CrashBoundary>
+                  </FeedbackProvider>
+                </PaperProvider>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </I18nextProvider>
+        </Provider>
+      </RuntimeContext>
+    </GestureHandlerRootView>
+  );
+}

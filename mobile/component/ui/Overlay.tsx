@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { PlacementContext } from './placement';
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A `Screen` laid over the current one, which keeps its state: a picker, or a disclosure. */
+export const Overlay = ({ label, onClose, children }: Props) => (
+  <Portal>
+    <Modal
+      visible
+      onDismiss={onClose}
+      style={{ marginTop: 0, marginBottom: 0 }}
+      contentContainerStyle={{ flex: 1 }}
+    >
+      <PlacementContext value={{ isInTabs: false, onBack: onClose }}>
+        <View role="dialog" aria-label={label} className="flex-1">
+          {children}
+        </View>
+      </PlacementContext>
+    </Modal>
+  </Portal>
+);

@@ -1,0 +1,62 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../i18n/useFormat';
+import type { Failure } from '../../../services/failure';
+import { Body } from '../Body';
+import { Button } from '../Button';
+import { useFeedback } from '../feedback/FeedbackProvider';
+import { Notice } from '../Notice';
+import { Footer } from '../Screen';
+
+interface Props {
+  form: {
+    failure?: Failure;
+    isDirty: boolean;
+    isSaving: boolean;
+    isSaved: boolean;
+    submit(): void;
+  };
+  saveLabel: string;
+  /** Leaves the form, once it no longer guards what was typed. */
+  onSaved(): void;
+  /** Shown above the save button. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A form's fields and save button. It asks before anything typed is thrown away. */
+export function FormBody({ form, saveLabel, onSaved, footer, children }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { confirm } = useFeedback();
+
+  usePreventRemove(form.isDirty && !form.isSaved, ({ data }) => {
+    void confirm({
+      title: t('form.discardTitle'),
+      body: t('form.discardBody'),
+      yes: t('form.discard'),
+      no: t('form.keepEditing'),
+      isDestructive: true,
+    }).then((isSure) => {
+      if (isSure) navigation.dispatch(data.action);
+    });
+  });
+
+  const leave = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (form.isSaved) leave();
+  }, [form.isSaved]);
+
+  return (
+    <>
+      <Body>{children}</Body>
+      <Footer>
+        {form.failure && <Notice tone="bad" text={format.failure(form.failure)} />}
+        {footer}
+        <Button label={saveLabel} busy={form.isSaving || form.isSaved} onPress={form.submit} />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import type { RouteEntry } from './route';
+
+export const labelsRoutes = {} satisfies Record<string, RouteEntry>;

@@ -1,0 +1,3 @@
+import type { RouteEntry } from './route';
+
+export const syncRoutes = {} satisfies Record<string, RouteEntry>;

@@ -1,0 +1,35 @@
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useUser } from '../app/context';
+import type { Params, ScreenName } from './params';
+import { isTab } from './tabs';
+
+export const TABS_ROUTE = 'Tabs';
+
+export type Destination = {
+  [Name in ScreenName]: Params[Name] extends undefined
+    ? [name: Name]
+    : Partial<Params[Name]> extends Params[Name]
+      ? [name: Name, params?: Params[Name]]
+      : [name: Name, params: Params[Name]];
+}[ScreenName];
+
+/** Navigation that need not know whether a screen is a tab for this user. */
+export function useGo() {
+  const navigation = useNavigation();
+  const { role } = useUser();
+  return useMemo(
+    () => ({
+      to: (...[name, params]: Destination) =>
+        navigation.dispatch(
+          isTab(role, name)
+            ? CommonActions.navigate(TABS_ROUTE, { screen: name, params }, { pop: true })
+            : CommonActions.navigate(name, params),
+        ),
+      replace: (...[name, params]: Destination) =>
+        navigation.dispatch(StackActions.replace(name, params)),
+      back: () => navigation.goBack(),
+    }),
+    [navigation, role],
+  );
+}
