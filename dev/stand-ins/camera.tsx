@@ -1,0 +1,1 @@
+export { ExpoCamera as PanelCamera } from '@runut/mobile/services/device/camera';

@@ -1,0 +1,1 @@
+export { expoPrinter as browserPrinter } from '@runut/mobile/services/device/printer';

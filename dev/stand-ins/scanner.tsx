@@ -1,0 +1,1 @@
+export { ExpoScanner as PanelScanner } from '@runut/mobile/services/device/scanner';

@@ -1,0 +1,41 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+/** What a user can see and do on one phone. Screens under the current one are out of reach. */
+export function phoneOn(page) {
+  const role = (kind, name) => page.getByRole(kind, { name, exact: true });
+  const phone = {
+    page,
+    button: (name) => role('button', name).last(),
+    field: (name) => role('textbox', name),
+    heading: (name) => role('heading', name),
+    text: (words) =>
+      page.getByText(words).and(page.locator(':not([aria-hidden=true] *):visible')).first(),
+    tap: (name) => phone.button(name).click(),
+    tab: (name) => role('tab', name).click(),
+    choose: (name, label) => role('combobox', name).selectOption({ label }),
+    /** Changes what the dev panel sets: GPS, permissions, offline and so on. */
+    set: (conditions) => page.evaluate((change) => window.setConditions(change), conditions),
+
+    async fill(values) {
+      for (const [name, value] of Object.entries(values)) await phone.field(name).fill(value);
+    },
+
+    /** Works in any language. */
+    async signIn({ user, password }) {
+      await page.locator('input[autocomplete=email]').fill(user.email);
+      await page.locator('input[type=password]').fill(password);
+      await page.keyboard.press('Enter');
+    },
+
+    async expectAccessible() {
+      const { violations } = await new AxeBuilder({ page })
+        .options({ iframes: false })
+        .setLegacyMode()
+        .analyze();
+      const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+      expect(serious.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
+    },
+  };
+  return phone;
+}
