@@ -28,6 +28,10 @@ export function phoneOn(page) {
       await page.keyboard.press('Enter');
     },
 
+    /** Scales text and nothing else by 130%, as a phone's text-size setting does. */
+    enlargeText: () =>
+      page.addStyleTag({ content: '[dir=auto]:not([aria-hidden]), input, textarea { zoom: 1.3 }' }),
+
     async expectAccessible() {
       const { violations } = await new AxeBuilder({ page })
         .options({ iframes: false })
