@@ -6,13 +6,15 @@ BEGIN
   RETURN NEW;
 END $$;
 
--- Transaction ids mean something only in the database that gave them. See src/sync/queries.ts.
+-- One row for each time that PostgreSQL was started on this data. A phone's cursor names its epoch,
+-- so a cursor that goes beyond these rows has seen changes that a restore took away.
 CREATE TABLE feed_epoch (
-  only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
-  epoch uuid NOT NULL DEFAULT gen_random_uuid(),
-  fingerprint text NOT NULL DEFAULT ''
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  fingerprint text NOT NULL,
+  started_at timestamptz NOT NULL,
+  -- The first transaction after the epoch. Null for the present one.
+  end_xid xid8
 );
-INSERT INTO feed_epoch DEFAULT VALUES;
 
 CREATE DOMAIN latitude AS double precision CHECK (VALUE BETWEEN -90 AND 90);
 CREATE DOMAIN longitude AS double precision CHECK (VALUE BETWEEN -180 AND 180);

@@ -78,3 +78,47 @@ test('a change of region, and a restored database, each start the pull again', a
     changed: { orchards: [orchard] },
   });
 });
+
+const restartDatabase = () => server.db.run(sql`UPDATE feed_epoch SET started_at = '2020-01-01'`);
+
+test('a cursor outlasts restarts of the database', async () => {
+  const grower = await server.as('operator');
+  await addOrchard(grower);
+  const { cursor } = await pullAll(grower);
+  await restartDatabase();
+  await Promise.all([pullAll(grower), pullAll(grower)]);
+  const orchard = await addOrchard(grower);
+  await restartDatabase();
+  expect(await pullAll(grower, cursor)).toMatchObject({
+    reset: null,
+    changed: { orchards: [orchard] },
+  });
+});
+
+test('a cursor from after a disk snapshot is reset, however far the restored disk has come', async () => {
+  const grower = await server.as('operator');
+  await pullAll(grower);
+  const { xid } = await server.db.one(sql`SELECT pg_current_xact_id() AS xid`);
+  await addOrchard(grower);
+  const { cursor } = await pullAll(grower);
+
+  await server.db.run(sql`UPDATE feed_epoch SET end_xid = ${xid} WHERE end_xid IS NULL`);
+  const afterwards = await pullAll(grower, cursor);
+  expect(afterwards.reset).toBe('restored');
+  expect((await pullAll(grower, afterwards.cursor)).reset).toBeNull();
+});
+
+test('rows from a busier cluster come once after a restore, not with every pull', async () => {
+  const grower = await server.as('operator');
+  const { id } = await addOrchard(grower);
+  await server.db.pool.query(`
+    ALTER TABLE orchards DISABLE TRIGGER changed;
+    UPDATE orchards SET changed_xid = '99000000000' WHERE id = '${id}';
+    ALTER TABLE orchards ENABLE TRIGGER changed;
+    UPDATE feed_epoch SET fingerprint = 'of another cluster'`);
+  const first = await pullAll(grower);
+  expect([counts(first), counts(await pullAll(grower, first.cursor))]).toEqual([
+    { orchards: 1 },
+    {},
+  ]);
+});

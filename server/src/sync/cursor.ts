@@ -23,7 +23,7 @@ const snapshot = z
 const position = z.object({ xid: z.string().regex(/^[1-9]\d{0,14}$/), id: recordId });
 
 export const feedCursor = z.object({
-  epoch: z.string(),
+  epoch: recordId,
   /** Whose view this is: user, role and region. */
   scope: z.string(),
   /** The phone has every change that was committed in this snapshot. */

@@ -11,18 +11,34 @@ const FINGERPRINT = sql`concat_ws('/',
   (pg_control_system()).system_identifier, (pg_control_checkpoint()).timeline_id,
   to_regclass('feed_epoch')::oid)`;
 
-export const readClock = (db: Queryable) =>
-  db.one<{ epoch: string; isSameDatabase: boolean; snapshot: string }>(sql`
-    SELECT epoch, fingerprint = ${FINGERPRINT} AS "isSameDatabase",
-           pg_current_snapshot()::text AS snapshot
-    FROM feed_epoch`);
+const NEXT_XID = sql`pg_snapshot_xmax(pg_current_snapshot())`;
 
-/** Ends every cursor, and renumbers rows whose transaction ids lie in this database's future. */
+/**
+ * The present epoch and snapshot, and how far the epoch `asked` went, if this database had it.
+ * Undefined after a restart or a restore, until the next epoch has begun.
+ */
+export const readClock = (db: Queryable, asked?: string) =>
+  db.first<{ epoch: string; snapshot: string; reachedXid: number | null }>(sql`
+    SELECT id AS epoch, pg_current_snapshot()::text AS snapshot,
+           (SELECT coalesce(end_xid, ${NEXT_XID})::text::bigint FROM feed_epoch WHERE id = ${asked})
+             AS "reachedXid"
+    FROM feed_epoch
+    WHERE end_xid IS NULL AND started_at = pg_postmaster_start_time()
+      AND fingerprint = ${FINGERPRINT}`);
+
 export async function beginEpoch(tx: Queryable, tables: string[]): Promise<void> {
-  const isFirstToNotice = await tx.exists(sql`
-    UPDATE feed_epoch SET epoch = DEFAULT, fingerprint = ${FINGERPRINT}
-    WHERE fingerprint <> ${FINGERPRINT} RETURNING 1`);
-  if (!isFirstToNotice) return;
+  await tx.run(sql`LOCK feed_epoch IN EXCLUSIVE MODE`);
+  if (await readClock(tx)) return;
+
+  await tx.run(sql`DELETE FROM feed_epoch WHERE fingerprint <> ${FINGERPRINT}`);
+  const isSameCluster = await tx.exists(sql`
+    UPDATE feed_epoch SET end_xid = ${NEXT_XID} WHERE end_xid IS NULL RETURNING 1`);
+  await tx.run(sql`
+    INSERT INTO feed_epoch (fingerprint, started_at)
+    VALUES (${FINGERPRINT}, pg_postmaster_start_time())`);
+  if (isSameCluster) return;
+
+  // Another cluster's transaction ids may lie in this one's future, and would come with every pull.
   for (const table of tables) {
     await tx.run(sql`
       UPDATE ${raw(table)} SET changed_xid = DEFAULT WHERE changed_xid > pg_current_xact_id()`);

@@ -25,23 +25,20 @@ const FEEDS: { kind: FeedKind; resource: Resource<Stored>; weight: number }[] = 
 
 type Pull = NonNullable<FeedCursor['pull']>;
 
-/** Where the feed stands. It begins a new epoch if the database is a restored one. */
-export async function currentClock(db: Database) {
-  const clock = await readClock(db);
-  if (clock.isSameDatabase) return clock;
-  const tables = FEEDS.map(({ resource }) => resource.table);
-  await db.transaction((tx) => beginEpoch(tx, tables));
-  return readClock(db);
+/** Where the feed stands. It begins a new epoch if the database was restarted or restored. */
+export async function currentClock(db: Database, cursor?: FeedCursor) {
+  for (;;) {
+    const clock = await readClock(db, cursor?.epoch);
+    if (clock) return clock;
+    const tables = FEEDS.map(({ resource }) => resource.table);
+    await db.transaction((tx) => beginEpoch(tx, tables));
+  }
 }
 
-function reasonToReset(
-  cursor: FeedCursor,
-  now: { epoch: string; scope: string; snapshot: string },
-) {
-  const isFromTheFuture =
-    readSnapshot(cursor.pull?.began ?? cursor.since).xmax > readSnapshot(now.snapshot).xmax;
-  if (cursor.epoch !== now.epoch || isFromTheFuture) return 'restored';
-  return cursor.scope === now.scope ? null : 'access';
+function reasonToReset(cursor: FeedCursor, scope: string, reachedXid: number | null) {
+  const seenXid = readSnapshot(cursor.pull?.began ?? cursor.since).xmax;
+  if (reachedXid === null || seenXid > reachedXid) return 'restored';
+  return cursor.scope === scope ? null : 'access';
 }
 
 /** Fills one page, and says where the next starts if this one is full. */
@@ -83,9 +80,9 @@ export async function pullChanges(
   given: FeedCursor | undefined,
   size: number,
 ): Promise<FeedPage> {
-  const { epoch, snapshot } = await currentClock(db);
+  const { epoch, snapshot, reachedXid } = await currentClock(db, given);
   const scope = [user.id, user.role, user.regionCode].join('/');
-  const reset = given ? reasonToReset(given, { epoch, scope, snapshot }) : null;
+  const reset = given ? reasonToReset(given, scope, reachedXid) : null;
   const cursor = reset ? undefined : given;
   const since = cursor?.since ?? BEFORE_EVERYTHING;
   const pull = cursor?.pull ?? { began: snapshot, feed: 0 };

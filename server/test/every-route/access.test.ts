@@ -78,12 +78,13 @@ const cookies = await byCaller(async (who) => {
 test.each(named(CONSOLE_PAGES))('console: %s', async (name, page) => {
   const address = `/admin${addressOf(page, { id: callers.grower.user.id })}`;
   const admitted = await byCaller(async (who) => {
-    const { headers } = await callers[who].send(
+    const { status, headers } = await callers[who].send(
       page.method.toUpperCase(),
       address,
       undefined,
       cookies[who],
     );
+    expect(status).toBeLessThan(500);
     return !headers.get('location')?.endsWith('/admin/sign-in');
   });
   expect(admitted).toEqual(
