@@ -1,9 +1,9 @@
+import type { InformedDecision } from '@runut/domain/evidence/finding';
 import {
   assertDecidable,
   assertEditable,
   assertPhotosArrived,
   assertSubmittable,
-  type QcDecision,
 } from '@runut/domain/shipment/qc';
 import {
   lotIdsOf,
@@ -105,14 +105,15 @@ export const submitShipment = (session: Session, seen: Shipment) =>
     };
   });
 
-export const decideShipment = (session: Session, seen: Shipment, decision: QcDecision) =>
+/** The server refuses a pass while a finding stands that is not among `seenFindings`. */
+export const decideShipment = (session: Session, seen: Shipment, decision: InformedDecision) =>
   save(session, async (tx) => {
     const current = await requireRecord(tx, 'shipments', seen.id);
     assertDecidable(current.pendingStatus ?? current.qcStatus, decision);
     return {
       ...about(seen),
       action: 'decide',
-      body: { ...decision, version: seen.version },
+      body: { ...decision, seenFindings: decision.seenFindings ?? [], version: seen.version },
       effect: { pendingStatus: decision.qcStatus },
     };
   });
