@@ -9,6 +9,7 @@ import { expoSqlite } from '@runut/mobile/services/device/sqlite';
 import type { Services } from '@runut/mobile/services/services';
 import { registerRootComponent } from 'expo';
 import { readConditions, setConditions } from './conditions';
+import { Workbench } from './panel/Workbench';
 import { PanelCamera } from './stand-ins/camera';
 import { BrowserDatePicker } from './stand-ins/date-picker';
 import { browserFiles } from './stand-ins/files';
@@ -55,4 +56,8 @@ const services: Services = {
 // For the browser tests.
 Object.assign(window, { setConditions });
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <Workbench>
+    <App services={services} />
+  </Workbench>
+));

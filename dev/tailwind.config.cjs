@@ -1,1 +1,3 @@
-module.exports = require('../mobile/tailwind.config.cjs');
+const app = require('../mobile/tailwind.config.cjs');
+
+module.exports = { ...app, content: [...app.content, './{panel,stand-ins}/*.tsx'] };

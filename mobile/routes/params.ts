@@ -24,6 +24,7 @@ export interface Params {
   HouseForm: { id?: string };
   Shipments: { qcStatus?: QcStatus };
   Shipment: { id: string };
+  ShipmentLots: { id: string };
   ShipmentForm: { id?: string };
   Labels: { shipmentId: string };
   Scan: undefined;
