@@ -45,7 +45,7 @@ export default defineConfig(
     },
   },
   {
-    files: [...TESTS, '**/*.{js,cjs}', '*.ts'],
+    files: [...TESTS, '**/*.{js,cjs}', '*.ts', '.ci/*.ts'],
     extends: [typescript.configs.disableTypeChecked],
   },
   {
