@@ -1,5 +1,6 @@
-import type { Point } from '../place/location';
-import type { Reading } from './numbers';
+import { z } from 'zod';
+import { latitude, longitude, type Point } from '../place/location';
+import { typed, type Reading } from './numbers';
 import { tidyCode } from './text';
 
 type Axis = keyof Point;
@@ -72,3 +73,34 @@ export function readCoordinatePair(typedText: string): Point | undefined {
   });
   return readings.length === 1 ? readings[0] : undefined;
 }
+
+// A millionth of a degree is about 11 cm. Adding 0 turns the -0 of a point on the equator into 0.
+const roundDegrees = (degrees: number): number => Number(degrees.toFixed(6)) + 0;
+
+export const writeDegrees = (degrees: number): string => roundDegrees(degrees).toFixed(6);
+
+export const roundPoint = ({ lat, lng }: Point): Point => ({
+  lat: roundDegrees(lat),
+  lng: roundDegrees(lng),
+});
+
+export const writePoint = ({ lat, lng }: Point): string =>
+  `${writeDegrees(lat)}, ${writeDegrees(lng)}`;
+
+/** A latitude field and a longitude field. A pair pasted into either one stands for both. */
+export const typedPoint = z
+  .object({ lat: z.string(), lng: z.string() })
+  .overwrite((texts) => {
+    const pair = readCoordinatePair(texts.lat) ?? readCoordinatePair(texts.lng);
+    return pair ? { lat: writeDegrees(pair.lat), lng: writeDegrees(pair.lng) } : texts;
+  })
+  .pipe(
+    z.object({
+      lat: typed((text) => readCoordinate(text, 'lat'), latitude),
+      lng: typed((text) => readCoordinate(text, 'lng'), longitude),
+    }),
+  );
+
+/** Outside the box around the country, which points to a slip such as a lost digit. */
+export const isFarFromIndonesia = ({ lat, lng }: Point): boolean =>
+  lat < -11.5 || lat > 6.5 || lng < 94.5 || lng > 141.5;
