@@ -20,12 +20,15 @@ export function useGo() {
   const { role } = useUser();
   return useMemo(
     () => ({
-      to: (...[name, params]: Destination) =>
+      to(...[name, params]: Destination): void {
+        // The second tap of a double tap finds this screen already covered.
+        if (!navigation.isFocused()) return;
         navigation.dispatch(
           isTab(role, name)
             ? CommonActions.navigate(TABS_ROUTE, { screen: name, params }, { pop: true })
-            : CommonActions.navigate(name, params),
-        ),
+            : StackActions.push(name, params),
+        );
+      },
       replace: (...[name, params]: Destination) =>
         navigation.dispatch(StackActions.replace(name, params)),
       back: () => navigation.goBack(),
