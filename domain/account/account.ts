@@ -37,6 +37,10 @@ export interface DeletionRequest {
 export const MIN_PASSWORD_LENGTH = 8;
 
 const typedEmail = line(254).toLowerCase();
+
+/** An email as it is stored and compared; empty for text that cannot be stored. */
+export const tidyEmail = (text: string): string => typedEmail.safeParse(text).data ?? '';
+
 const typedPassword = z.string().min(1).max(200);
 export const newPassword = typedPassword.min(MIN_PASSWORD_LENGTH);
 

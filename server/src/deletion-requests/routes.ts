@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { deletionRequestCreate } from '@runut/domain/account/account';
 import { ok, route, saved } from '../http/route';
+import { deletionRequestReply } from '../openapi/records';
+import { pageOf } from '../openapi/shape';
 import { pageQuery } from '../records/cursor';
 import { list } from '../records/resource';
 import { write } from '../records/write';
@@ -13,6 +15,8 @@ export const deletionRequestRoutes = [
     summary: 'Ask for your data to be deleted',
     access: 'signedIn',
     body: deletionRequestCreate,
+    reply: deletionRequestReply,
+    creates: true,
     handle: (call) =>
       write(call, {
         resource: deletionRequests,
@@ -27,6 +31,7 @@ export const deletionRequestRoutes = [
     summary: 'List your deletion requests',
     access: 'signedIn',
     query: pageQuery,
+    reply: pageOf(deletionRequestReply),
     handle: async ({ db, user, query }) => ok(await list(db, deletionRequests, user, query)),
   }),
 ];

@@ -12,3 +12,6 @@ export async function readFile(db: Queryable, storageKey: string): Promise<Buffe
   );
   return bytes;
 }
+
+export const removeFiles = (tx: Queryable, storageKeys: string[]) =>
+  tx.run(sql`DELETE FROM photo_files WHERE storage_key = ANY(${storageKeys})`);

@@ -31,3 +31,12 @@ export const updatePassword = (tx: Queryable, userId: string, password: Password
     UPDATE users
     SET password_hash = ${password.passwordHash}, must_change_password = ${password.mustChangePassword}
     WHERE id = ${userId} RETURNING ${USER_COLUMNS}`);
+
+/** Undefined when the account already was so. */
+export function updateUser(tx: Queryable, user: User) {
+  const columns = sql`(email, full_name, role, region_code, active)`;
+  const values = sql`(${user.email}, ${user.fullName}, ${user.role}, ${user.regionCode}, ${user.active})`;
+  return tx.first<User>(sql`
+    UPDATE users SET ${columns} = ${values} WHERE id = ${user.id} AND ${columns} <> ${values}
+    RETURNING ${USER_COLUMNS}`);
+}

@@ -19,7 +19,7 @@ export async function createAccount(
 /** Sets a password and signs the account out everywhere. */
 export async function setPassword(
   tx: Queryable,
-  actorId: string,
+  actorId: string | null,
   userId: string,
   password: Password,
 ): Promise<User> {

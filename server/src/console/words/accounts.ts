@@ -1,0 +1,82 @@
+export const ACCOUNT_WORDS = {
+  accountsLead: {
+    en: 'Everyone who can sign in to Runut.',
+    id: 'Semua orang yang dapat masuk ke Runut.',
+  },
+  newAccount: { en: 'New account', id: 'Akun baru' },
+  newAccountLead: {
+    en: 'Runut makes a temporary password for you to hand over.',
+    id: 'Runut membuatkan kata sandi sementara untuk Anda serahkan.',
+  },
+  createAccount: { en: 'Create account', id: 'Buat akun' },
+  nameOrEmail: { en: 'Name or email', id: 'Nama atau email' },
+  fullName: { en: 'Full name', id: 'Nama lengkap' },
+  role: { en: 'Role', id: 'Peran' },
+  province: { en: 'Province', id: 'Provinsi' },
+  status: { en: 'Status', id: 'Status' },
+  all: { en: 'All', id: 'Semua' },
+  choose: { en: 'Choose…', id: 'Pilih…' },
+  active: { en: 'Active', id: 'Aktif' },
+  temporary: { en: 'Temporary password', id: 'Kata sandi sementara' },
+  inactive: { en: 'Deactivated', id: 'Nonaktif' },
+  noAccounts: { en: 'No account matches', id: 'Tidak ada akun yang cocok' },
+  noAccountsHelp: {
+    en: 'Check the spelling, or search for part of the name.',
+    id: 'Periksa ejaannya, atau cari sebagian namanya saja.',
+  },
+  details: { en: 'Details', id: 'Rincian' },
+  save: { en: 'Save changes', id: 'Simpan perubahan' },
+  moveHint: {
+    en: 'Records that this person has made keep their province. Under another role the person can no longer edit them, so let their phone sync first.',
+    id: 'Data yang sudah dibuat orang ini tetap di provinsi semula. Dengan peran lain ia tidak dapat lagi mengubahnya, jadi pastikan ponselnya sudah sinkron.',
+  },
+  access: { en: 'Access', id: 'Akses' },
+  resetPassword: { en: 'Reset password', id: 'Atur ulang kata sandi' },
+  resetPasswordHelp: {
+    en: 'Gives a temporary password and ends every sign-in.',
+    id: 'Memberi kata sandi sementara dan mengakhiri semua sesi.',
+  },
+  resetPasswordAsk: {
+    en: 'Reset the password of {{name}}?',
+    id: 'Atur ulang kata sandi {{name}}?',
+  },
+  signOutEverywhere: { en: 'Sign out everywhere', id: 'Keluarkan dari semua perangkat' },
+  signOutEverywhereHelp: {
+    en: 'For a lost phone. Unsent work stays on a phone until its user signs in again.',
+    id: 'Untuk ponsel yang hilang. Data yang belum terkirim tetap di ponsel sampai penggunanya masuk lagi.',
+  },
+  signOutEverywhereAsk: {
+    en: 'Sign {{name}} out everywhere?',
+    id: 'Keluarkan {{name}} dari semua perangkat?',
+  },
+  signIns: {
+    en: 'Signed in on 1 device|Signed in on {{count}} devices',
+    id: 'Sedang masuk di {{count}} perangkat',
+  },
+  noSignIns: { en: 'Not signed in anywhere', id: 'Tidak sedang masuk di perangkat mana pun' },
+  deactivate: { en: 'Deactivate', id: 'Nonaktifkan' },
+  deactivateHelp: {
+    en: 'Stops the account at once. Its records stay, and you can activate it again.',
+    id: 'Akun langsung berhenti. Datanya tetap ada, dan akun dapat diaktifkan kembali.',
+  },
+  deactivateAsk: { en: 'Deactivate {{name}}?', id: 'Nonaktifkan {{name}}?' },
+  activate: { en: 'Activate', id: 'Aktifkan' },
+  activateHelp: {
+    en: 'The person can sign in again with the password that they had.',
+    id: 'Orang ini dapat masuk lagi dengan kata sandi lamanya.',
+  },
+  activateAsk: { en: 'Activate {{name}}?', id: 'Aktifkan {{name}}?' },
+  theirChanges: { en: 'What this person changed', id: 'Perubahan oleh orang ini' },
+  accountHistory: { en: 'This account’s history', id: 'Riwayat akun ini' },
+  accountCreated: { en: 'Account created', id: 'Akun telah dibuat' },
+  passwordReset: { en: 'Password reset', id: 'Kata sandi telah diatur ulang' },
+  shownOnce: {
+    en: 'Shown only this once: Runut keeps no readable copy.',
+    id: 'Hanya ditampilkan sekali ini: Runut tidak menyimpan salinan yang dapat dibaca.',
+  },
+  slipHelp: {
+    en: 'Sign in to Runut with these, then choose your own password.',
+    id: 'Masuk ke Runut dengan data ini, lalu buat kata sandi Anda sendiri.',
+  },
+  toAccount: { en: 'Go to the account', id: 'Buka akun' },
+};

@@ -1,0 +1,103 @@
+export const IMPORT_WORDS = {
+  importLead: {
+    en: 'Bring in a spreadsheet. You see a preview first, and nothing is written unless every row can be.',
+    id: 'Masukkan data dari lembar kerja. Pratinjau tampil dahulu, dan tidak ada yang disimpan kecuali semua baris benar.',
+  },
+  whatToImport: { en: 'What to import', id: 'Jenis data' },
+  file: { en: 'CSV or XLSX file', id: 'Berkas CSV atau XLSX' },
+  fileLimits: {
+    en: 'Up to {{rows}} rows and {{megabytes}} MB. Rows that Runut already has are passed over.',
+    id: 'Paling banyak {{rows}} baris dan {{megabytes}} MB. Baris yang sudah ada di Runut dilewati.',
+  },
+  checkFile: { en: 'Check the file', id: 'Periksa berkas' },
+  template: { en: 'Download the template', id: 'Unduh templat' },
+  columns: { en: 'Columns', id: 'Kolom' },
+  columnsHelp: {
+    en: 'In any order, with Indonesian or English headings. A title above them and empty rows are fine.',
+    id: 'Urutan bebas, dengan judul berbahasa Indonesia atau Inggris. Judul tabel di atasnya dan baris kosong tidak masalah.',
+  },
+  stillRunning: { en: 'An import is still running.', id: 'Ada impor yang masih berjalan.' },
+  passwordsWaiting: {
+    en: 'An import’s temporary passwords are waiting for you.',
+    id: 'Kata sandi sementara hasil impor belum Anda ambil.',
+  },
+  openImport: { en: 'Open it', id: 'Buka' },
+  preview: { en: 'Preview', id: 'Pratinjau' },
+  nothingWritten: { en: 'Nothing has been written.', id: 'Belum ada yang disimpan.' },
+  rowsInFile: { en: 'Rows in the file', id: 'Baris dalam berkas' },
+  rowsNew: { en: 'New', id: 'Baru' },
+  rowsExisting: { en: 'Already in Runut', id: 'Sudah ada di Runut' },
+  problems: { en: 'Problems', id: 'Masalah' },
+  problemsFound: {
+    en: '1 problem to correct|{{count}} problems to correct',
+    id: '{{count}} masalah perlu diperbaiki',
+  },
+  fixAndRetry: {
+    en: 'Nothing was imported. Correct the file, then check it again.',
+    id: 'Tidak ada yang diimpor. Perbaiki berkasnya, lalu periksa lagi.',
+  },
+  row: { en: 'Row', id: 'Baris' },
+  column: { en: 'Column', id: 'Kolom' },
+  inFile: { en: 'In the file', id: 'Isi berkas' },
+  remark: { en: 'Remark', id: 'Keterangan' },
+  differences: {
+    en: 'Differences that will not be imported',
+    id: 'Perbedaan yang tidak akan diimpor',
+  },
+  ignoredColumns: {
+    en: 'Columns that are not read: {{columns}}',
+    id: 'Kolom yang tidak dibaca: {{columns}}',
+  },
+  sample: {
+    en: 'The first new rows, as Runut reads them',
+    id: 'Baris baru pertama, sebagaimana dibaca Runut',
+  },
+  ready: { en: 'Every row is in order', id: 'Semua baris sudah benar' },
+  nothingNew: { en: 'Runut already has every row', id: 'Semua baris sudah ada di Runut' },
+  start_users: { en: 'Import 1 account|Import {{count}} accounts', id: 'Impor {{count}} akun' },
+  start_orchards: { en: 'Import 1 orchard|Import {{count}} orchards', id: 'Impor {{count}} kebun' },
+  renewPasswords: {
+    en: 'The password sheet was lost: replace the password of the 1 listed account that still has a temporary one|The password sheet was lost: replace the passwords of the {{count}} listed accounts that still have a temporary one',
+    id: 'Lembar kata sandi hilang: ganti kata sandi {{count}} akun dalam berkas yang masih memakai kata sandi sementara',
+  },
+  renew: { en: 'Issue new passwords', id: 'Terbitkan kata sandi baru' },
+  importFailed: {
+    en: 'The import stopped and nothing was written. Something may have changed since the preview: look it over and try again.',
+    id: 'Impor terhenti dan tidak ada yang disimpan. Mungkin ada data yang berubah sejak pratinjau: periksa lalu coba lagi.',
+  },
+  importing: { en: 'Importing…', id: 'Sedang mengimpor…' },
+  rowsDone: { en: '{{done}} of {{total}} rows', id: '{{done}} dari {{total}} baris' },
+  importingHelp: {
+    en: 'You can leave this page and come back through Import, but stay signed in. Many accounts take a few minutes.',
+    id: 'Anda boleh meninggalkan halaman ini dan kembali lewat Impor, asalkan tidak keluar. Akun yang banyak memerlukan beberapa menit.',
+  },
+  stopImport: { en: 'Stop the import', id: 'Hentikan impor' },
+  importDone: { en: 'Import finished', id: 'Impor selesai' },
+  added_users: { en: '1 account added|{{count}} accounts added', id: '{{count}} akun ditambahkan' },
+  added_orchards: {
+    en: '1 orchard added|{{count}} orchards added',
+    id: '{{count}} kebun ditambahkan',
+  },
+  after_users: {
+    en: 'The passwords have been shown. If the sheet is lost, import the same file again and ask for new passwords.',
+    id: 'Kata sandi sudah ditampilkan. Jika lembarnya hilang, impor lagi berkas yang sama dan minta kata sandi baru.',
+  },
+  after_orchards: {
+    en: 'Operators get their orchards at their next sync.',
+    id: 'Operator menerima kebunnya pada sinkronisasi berikutnya.',
+  },
+  passwordsReady: {
+    en: 'The sheet of temporary passwords opens once, within an hour and before you sign out. Be ready to print or save it.',
+    id: 'Lembar kata sandi sementara hanya dapat dibuka sekali, dalam satu jam dan sebelum Anda keluar. Bersiaplah mencetak atau menyimpannya.',
+  },
+  showPasswords: { en: 'Open the password sheet', id: 'Buka lembar kata sandi' },
+  passwordsTitle: { en: 'Temporary passwords', id: 'Kata sandi sementara' },
+  passwordsFile: { en: 'runut-passwords.xlsx', id: 'runut-kata-sandi.xlsx' },
+  saveSheet: { en: 'Save as XLSX', id: 'Simpan sebagai XLSX' },
+  importGone: { en: 'This import is no longer kept', id: 'Impor ini sudah tidak tersimpan' },
+  importGoneHelp: {
+    en: 'An import is kept for an hour, for the sign-in that began it. Check the file again to see which rows Runut has.',
+    id: 'Impor disimpan selama satu jam, untuk sesi yang memulainya. Periksa lagi berkasnya untuk melihat baris yang sudah ada di Runut.',
+  },
+  importAnother: { en: 'Import another file', id: 'Impor berkas lain' },
+};
