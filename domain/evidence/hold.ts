@@ -30,7 +30,7 @@ export interface Hold extends HoldTarget {
 }
 
 /** What a hold touches, or would. */
-export interface HoldReach {
+export interface HoldReach extends Pick<Hold, 'targetName'> {
   shipments: number;
   /** Every box of those shipments: a container is held whole. */
   boxes: number;

@@ -16,6 +16,7 @@ import { holds, insertHold, markLifted } from './queries';
 import { measureReach, readTarget } from './targets';
 
 const reachReply = shapeOf<HoldReach>()({
+  targetName: z.string(),
   shipments: z.int(),
   boxes: z.int().describe('Every box of those shipments: a container is held whole.'),
   ownBoxes: z.int().describe('Those of the boxes that came from the target itself.'),
@@ -44,8 +45,8 @@ export const holdRoutes = [
     reply: reachReply,
     refusals: ['not_found'],
     async handle({ db, user, query }) {
-      await readTarget(db, user, query);
-      return ok(await measureReach(db, query));
+      const { name } = await readTarget(db, user, query);
+      return ok({ targetName: name, ...(await measureReach(db, query)) });
     },
   }),
   route({

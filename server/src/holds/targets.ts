@@ -61,7 +61,7 @@ export async function readTarget(
 }
 
 export const measureReach = (db: Queryable, { targetKind, targetId }: HoldTarget) =>
-  db.one<HoldReach>(sql`
+  db.one<Omit<HoldReach, 'targetName'>>(sql`
     SELECT count(*) AS shipments, coalesce(sum(total_boxes), 0) AS boxes,
            coalesce(sum(own_boxes), 0) AS "ownBoxes",
            count(*) FILTER (WHERE qc_status = 'passed') AS "passedShipments"

@@ -28,7 +28,7 @@ export const withLoads = (user: User, start: TraceStart): Sql => sql`
     WHERE ${visibleTo(shipments, user)} AND id = ANY(ARRAY(
       SELECT shipment_id FROM shipment_lots
       WHERE lot_id = ANY(ARRAY(SELECT id FROM traced)) AND deleted_at IS NULL))
-  ), loads AS (
+  ), loads AS MATERIALIZED (
     SELECT * FROM (
       SELECT *, lot_id IN (SELECT id FROM traced) AS is_traced,
              sum(boxes) OVER (PARTITION BY shipment_id ORDER BY position) AS box_to
