@@ -6,7 +6,11 @@ import { seenVersion } from '../record';
 export const QC_STATUSES = ['draft', 'submitted', 'passed', 'failed', 'returned'] as const;
 export type QcStatus = (typeof QC_STATUSES)[number];
 
-const DECISIONS: readonly QcStatus[] = ['passed', 'failed', 'returned'];
+const VERDICTS = ['passed', 'failed', 'returned'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+export const isVerdict = (status: QcStatus): status is Verdict =>
+  VERDICTS.some((verdict) => verdict === status);
 
 /** A shipment in one of these can be edited and submitted. */
 export const EDITABLE_STATUSES: readonly QcStatus[] = ['draft', 'returned'];
@@ -35,15 +39,20 @@ export function assertSubmittable(status: QcStatus): void {
 }
 
 export function assertDecidable(status: QcStatus, { qcStatus, qcReason }: QcDecision): void {
-  if (status !== 'submitted' || !DECISIONS.includes(qcStatus)) throw new Problem('qc_transition');
+  if (status !== 'submitted' || !isVerdict(qcStatus)) throw new Problem('qc_transition');
   if (qcStatus === 'failed' && !qcReason) throw Problem.at('qcReason', 'reason_required');
 }
 
 /** A shipment waits for every announced photo of its lots. */
-export function assertPhotosArrived(lotsAwaitingPhotos: readonly { lotCode: string }[]): void {
-  if (lotsAwaitingPhotos.length === 0) return;
+export function missingPhotos(lotsAwaitingPhotos: readonly { lotCode: string }[]) {
+  if (lotsAwaitingPhotos.length === 0) return undefined;
   const named = lotsAwaitingPhotos.slice(0, 3).map(({ lotCode }) => lotCode);
   const more = lotsAwaitingPhotos.length - named.length;
   const lotCodes = named.join(', ') + (more > 0 ? ` (+${more})` : '');
-  throw new Problem('photos_missing', { params: { lotCodes } });
+  return new Problem('photos_missing', { params: { lotCodes } });
+}
+
+export function assertPhotosArrived(lotsAwaitingPhotos: readonly { lotCode: string }[]): void {
+  const problem = missingPhotos(lotsAwaitingPhotos);
+  if (problem) throw problem;
 }

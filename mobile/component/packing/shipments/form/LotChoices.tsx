@@ -1,0 +1,56 @@
+import type { Lot } from '@runut/domain/lot/lot';
+import { availableKg } from '@runut/domain/shipment/loading';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLotsInfiniteQuery } from '../../../../store/lots';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/feedback/EmptyState';
+import { RecordList } from '../../../ui/RecordList';
+import { SearchField } from '../../../ui/SearchField';
+import { LotChoice } from './LotChoice';
+
+interface Props {
+  chosen: ReadonlyMap<string, Lot>;
+  onChange(lots: Lot[], isChosen: boolean): void;
+}
+
+/** The region's lots, newest first. */
+export function LotChoices({ chosen, onChange }: Props) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const query = useLotsInfiniteQuery({ search });
+  const others = (query.data?.pages.flat() ?? []).filter(
+    (lot) => !chosen.has(lot.id) && availableKg(lot) > 0,
+  );
+
+  function chooseOthers() {
+    onChange(others, true);
+    if (query.hasNextPage) void query.fetchNextPage();
+  }
+
+  return (
+    <>
+      <SearchField label={t('loading.search')} value={search} onChange={setSearch} />
+      <RecordList
+        query={query}
+        row={(lot) => <LotChoice lot={lot} isChosen={chosen.has(lot.id)} onChange={onChange} />}
+        isFiltered={search !== ''}
+        empty={
+          <EmptyState
+            icon="basket-outline"
+            title={t('loading.noLots')}
+            hint={t('loading.noLotsHint')}
+          />
+        }
+      />
+      {others.length > 1 && (
+        <Button
+          kind="plain"
+          icon="checkbox-multiple-marked-outline"
+          label={t('loading.chooseOthers', { total: others.length })}
+          onPress={chooseOthers}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import type { PackingHouse } from '@runut/domain/packing-house/packing-house';
+import { typedShipment } from '@runut/domain/shipment/loading';
+import type { Shipment } from '@runut/domain/shipment/shipment';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../../../app/context';
+import { useFormat } from '../../../../i18n/useFormat';
+import { useGo } from '../../../../routes/useGo';
+import { addShipment, changeShipment } from '../../../../services/records/shipments';
+import { DateField } from '../../../ui/form/DateField';
+import { FormBody } from '../../../ui/form/FormBody';
+import { PickerField } from '../../../ui/form/PickerField';
+import { CODE_INPUT, TextField } from '../../../ui/form/TextField';
+import { useSavingForm } from '../../../ui/form/useSavingForm';
+import { ContainerField } from './ContainerField';
+import { CountryField } from './CountryField';
+import { LoadsField } from './LoadsField';
+import { asTyped, blankShipment } from './shipment-form';
+import { Totals } from './Totals';
+
+interface Props {
+  shipment?: Shipment;
+  houses: Pick<PackingHouse, 'id' | 'name' | 'regNo'>[];
+}
+
+export function ShipmentForm({ shipment, houses }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const session = useSession();
+  const [opened] = useState(shipment);
+  const [id] = useState(() => opened?.id ?? session.random.uuid());
+  const [initial] = useState(() =>
+    opened ? asTyped(opened, format.editable) : blankShipment(houses),
+  );
+  const form = useSavingForm({
+    schema: typedShipment,
+    initial,
+    save: (fields) =>
+      opened ? changeShipment(session, opened, fields) : addShipment(session, id, fields),
+  });
+  const { control } = form;
+  // One firm's houses often share its name.
+  const options = houses.map(({ id: value, name, regNo }) => ({
+    value,
+    label: houses.length > 1 ? `${name} · ${regNo}` : name,
+  }));
+
+  return (
+    <FormBody
+      form={form}
+      saveLabel={t('shipment.save')}
+      onSaved={() => (opened ? go.back() : go.replace('Shipment', { id }))}
+      footer={<Totals control={control} />}
+    >
+      <PickerField
+        control={control}
+        name="packingHouseId"
+        label={t('shipment.house')}
+        options={options}
+      />
+      <TextField
+        control={control}
+        name="buyerName"
+        label={t('shipment.buyerName')}
+        autoCapitalize="words"
+      />
+      <CountryField control={control} />
+      <TextField
+        control={control}
+        name="destPort"
+        label={t('shipment.destPort')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <ContainerField control={control} />
+      <TextField {...CODE_INPUT} control={control} name="sealNo" label={t('shipment.sealNo')} />
+      <DateField control={control} name="plannedShipDate" label={t('shipment.plannedShipDate')} />
+      <LoadsField form={form} />
+    </FormBody>
+  );
+}
