@@ -39,6 +39,6 @@ export const bannerLines = (stamp: PhotoStamp): string[] => [
 
 /** The banner's measures for a picture. They follow its short edge, so it reads alike at any size. */
 export function bannerMeasures(picture: { width: number; height: number }) {
-  const fontSize = Math.min(picture.width, picture.height) / 22;
+  const fontSize = Math.min(picture.width, picture.height) / 24;
   return { fontSize, lineHeight: fontSize * 1.3, padding: fontSize * 0.6 };
 }
