@@ -13,6 +13,7 @@ import { Workbench } from './panel/Workbench';
 import { PanelCamera } from './stand-ins/camera';
 import { BrowserDatePicker } from './stand-ins/date-picker';
 import { browserFiles } from './stand-ins/files';
+import { fetchFace } from './stand-ins/fonts';
 import { panelGps } from './stand-ins/gps';
 import { SketchMap } from './stand-ins/map';
 import { switchableApi, switchableNetwork } from './stand-ins/network';
@@ -43,6 +44,7 @@ const services: Services = {
     gps: panelGps,
     images: expoImages,
     printer: browserPrinter,
+    readFace: fetchFace,
     share: downloadInstead,
     languages: navigator.languages.map((tag) => new Intl.Locale(tag).language),
     Camera: PanelCamera,

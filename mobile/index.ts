@@ -8,6 +8,7 @@ import { createHttpApi } from './services/api/http-api';
 import { ExpoCamera } from './services/device/camera';
 import { NativeDatePicker } from './services/device/date-picker';
 import { expoFiles } from './services/device/files';
+import { readBundledFace } from './services/device/fonts';
 import { expoImages } from './services/device/images';
 import { expoGps } from './services/device/location';
 import { GooglePinMap } from './services/device/map';
@@ -37,6 +38,7 @@ const services: Services = {
     gps: expoGps,
     images: expoImages,
     printer: expoPrinter,
+    readFace: readBundledFace,
     share: expoShare,
     languages: getLocales().flatMap(({ languageCode }) => languageCode ?? []),
     Camera: ExpoCamera,

@@ -6,9 +6,8 @@ import { format, resolveConfig } from 'prettier';
 import subsetFont from 'subset-font';
 import { planFaces, type Cut } from './faces';
 import { renameFace } from './rename';
-import { packageFile, wholeFont } from './source';
+import { ASSETS, packageFile, wholeFont } from './source';
 
-const ASSETS = new URL('../../mobile/assets/fonts/', import.meta.url);
 const METRICS = new URL('../../domain/label/font-metrics.json', import.meta.url);
 const LICENCE_NAME_IDS = [13, 14];
 

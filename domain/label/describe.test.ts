@@ -5,6 +5,7 @@ import { orchardFields } from '../orchard/orchard';
 import { packingHouseFields } from '../packing-house/packing-house';
 import { COUNTRY_CODES } from '../place/countries';
 import { REGION_CODES } from '../place/regions';
+import { QC_STATUSES } from '../shipment/qc';
 import { shipmentFields } from '../shipment/shipment';
 import { labelContents, unprintableIn } from './contents';
 import { describeLabel } from './describe';
@@ -121,11 +122,15 @@ test('a label for China with Latin names needs only the two small faces', () => 
     ...COMMODITIES.map((commodity) => ({ ...ORDINARY, commodity })),
   ];
   expect(contents.flatMap(faultsOf)).toEqual([]);
-  expect(facesOf(contents.map(describeLabel))).toEqual(['captions', 'bold']);
+  expect([...new Set(contents.map(describeLabel).flatMap(facesOf))]).toEqual(['captions', 'bold']);
 });
 
-test('a label without a serial has no code', () => {
-  expect(describeLabel(lastLabelOf(sampleShipment())).qrCode).toBeUndefined();
+test('a label without a serial has no code, and before a pass says that it is a draft', () => {
+  for (const qcStatus of QC_STATUSES) {
+    const { qrCode, texts } = describeLabel(lastLabelOf(sampleShipment({ qcStatus })));
+    expect(qrCode).toBeUndefined();
+    expect(texts.some(({ text }) => text === 'DRAFT')).toBe(qcStatus !== 'passed');
+  }
 });
 
 test('uncommon characters print, and one that the font lacks is named', () => {

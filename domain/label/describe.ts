@@ -1,4 +1,6 @@
+import { LANGUAGES, type Trilingual } from '../languages';
 import { CHINA } from '../place/countries';
+import type { Shipment } from '../shipment/shipment';
 import { BODY_BOTTOM, BODY_TOP, LEFT, RIGHT, rule } from './drawing';
 import type { Body, LabelDrawing, QrPlace } from './drawing';
 import { flowBody } from './flow';
@@ -10,7 +12,9 @@ import { labelValues, type LabelFacts, type LabelValues } from './values';
 import { inAllLanguages, LABEL_WORDS } from './wording';
 
 /** A label's facts, with its serial once it has one. */
-export type LabelContent = LabelFacts & Partial<Pick<IssuedRange, 'serial' | 'verifyUrl'>>;
+export type LabelContent = LabelFacts &
+  Pick<Shipment, 'qcStatus'> &
+  Partial<Pick<IssuedRange, 'serial' | 'verifyUrl'>>;
 
 const HEADING_TOP = 20;
 const FOOT_TOP = 557;
@@ -64,18 +68,38 @@ function foot(serial: string, qrPlace: QrPlace) {
   ];
 }
 
-/** Lays out one label. Without a serial it has no code, only the place for one. */
-export function describeLabel(content: LabelContent): LabelDrawing {
-  const { serial = inAllLanguages(LABEL_WORDS.noSerial), verifyUrl, buyerCountry } = content;
-  const qrCode = verifyUrl === undefined ? undefined : qrCodeOf(verifyUrl);
-  const { texts, rules, qrPlace } = bodyOf(
-    labelValues(content),
-    qrCode?.modulesAcross ?? USUAL_MODULES,
-  );
+/** A frame with a word in it, where the code will go. */
+function inPlaceOfCode(words: Trilingual, { x, y, side }: QrPlace) {
+  const [size, edge] = [40, 4];
+  const top = y + (side - LANGUAGES.length * lineHeight(size)) / 2;
   return {
-    texts: [...heading(buyerCountry), ...texts, ...foot(serial, qrPlace)],
-    rules: [rule(BODY_TOP - 5), ...rules, rule(BODY_BOTTOM + 3, clearCorner(qrPlace).x)],
-    qrPlace,
-    qrCode,
+    texts: LANGUAGES.flatMap((language, line) =>
+      setLine(words[language], {
+        x: x + (side - emsOf(words[language], true) * size) / 2,
+        top: top + line * lineHeight(size),
+        size,
+        bold: true,
+      }),
+    ),
+    rules: [0, side - edge].flatMap((offset) => [
+      { x, y: y + offset, width: side, height: edge },
+      { x: x + offset, y, width: edge, height: side },
+    ]),
   };
+}
+
+/** Lays out one label. Without a serial it has no code, and before a pass it is marked as a draft. */
+export function describeLabel(content: LabelContent): LabelDrawing {
+  const { serial = inAllLanguages(LABEL_WORDS.noSerial), verifyUrl, qcStatus } = content;
+  const qrCode = verifyUrl === undefined ? undefined : qrCodeOf(verifyUrl);
+  const { qrPlace, ...body } = bodyOf(labelValues(content), qrCode?.modulesAcross ?? USUAL_MODULES);
+  const texts = [...heading(content.buyerCountry), ...body.texts, ...foot(serial, qrPlace)];
+  const rules = [rule(BODY_TOP - 5), ...body.rules, rule(BODY_BOTTOM + 3, clearCorner(qrPlace).x)];
+  if (qrCode) return { texts, rules, qrPlace, qrCode };
+
+  const mark = inPlaceOfCode(
+    qcStatus === 'passed' ? LABEL_WORDS.qrCode : LABEL_WORDS.draft,
+    qrPlace,
+  );
+  return { texts: [...texts, ...mark.texts], rules: [...rules, ...mark.rules], qrPlace };
 }

@@ -68,6 +68,6 @@ export const rule = (y: number, right = RIGHT): Box => ({
   height: 2,
 });
 
-export const facesOf = (drawings: readonly LabelDrawing[]): Face[] => [
-  ...new Set(drawings.flatMap(({ texts }) => texts.map(({ face }) => face))),
+export const facesOf = ({ texts }: LabelDrawing): Face[] => [
+  ...new Set(texts.map(({ face }) => face)),
 ];

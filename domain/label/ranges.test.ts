@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sumKg } from '../input/weight';
 import { labelContents } from './contents';
-import { canonicalSplit, labelCount, labelsOfRun } from './ranges';
+import { canonicalSplit, labelCount, labelOfBox, labelsOfRun } from './ranges';
 import { issued, sampleLot, sampleShipment } from './test/samples';
 
 const loads = fc.array(
@@ -29,6 +29,10 @@ test('the labels of a run cover every box once, and their weights add up lot by 
       );
       const packed = shipment.lots.flatMap(({ lotId, boxes }) => Array(boxes).fill(lotId));
       expect(labelled).toEqual(packed.map((lotId, index) => `${index + 1} ${lotId}`));
+      const placesOf = (end) =>
+        labels.map((label) => labelOfBox(shipment.lots, run.boxesPerLabel, label[end]));
+      const places = labels.map((_, index) => index + 1);
+      expect([placesOf('boxFrom'), placesOf('boxTo')]).toEqual([places, places]);
       for (const lot of shipment.lots) {
         const weights = labels.filter(({ lotId }) => lotId === lot.lotId).map((l) => l.netWeightKg);
         expect(sumKg(weights)).toBe(lot.netWeightKg);

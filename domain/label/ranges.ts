@@ -18,6 +18,21 @@ export function issuedRun(
 export const labelCount = (loads: readonly Load[], boxesPerLabel: number | null): number =>
   loads.reduce((count, { boxes }) => count + Math.ceil(boxes / (boxesPerLabel ?? boxes)), 0);
 
+/** Which label of a split is on a box, counting both from 1. */
+export function labelOfBox(
+  loads: readonly Load[],
+  boxesPerLabel: number | null,
+  box: number,
+): number {
+  let labels = 0;
+  for (const load of loads) {
+    if (box > 0)
+      labels += labelCount([{ ...load, boxes: Math.min(box, load.boxes) }], boxesPerLabel);
+    box -= load.boxes;
+  }
+  return labels;
+}
+
 /** Each label's boxes and weight, with the lot that they belong to. */
 export function* boxRanges<Lot extends Load>(
   loads: readonly Lot[],

@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import { tidyCode } from '../input/text';
+import { refuse } from '../problem/validate';
 import { verifyUrl } from './label';
 
 const SERIAL = /^([A-Z]{3})-?([A-Z]{2})-?(\w{8})-?(\w{4})-?(\w{3,9}?)-?(\w{8})-?(\w{4,9})$/;
@@ -16,6 +18,17 @@ export function readSerial(typed: string): string | undefined {
   const parts = SERIAL.exec(text)?.slice(1);
   return parts?.map((part, place) => (place < 2 ? part : withoutLookAlikes(part))).join('-');
 }
+
+export const typedSerial = z.string().transform((text, context) => {
+  const serial = readSerial(text);
+  if (serial) return serial;
+  refuse(context, { code: 'not_a_serial' });
+  return z.NEVER;
+});
+
+/** True for the verification page of any text, and for no other page. */
+export const isVerifyAddress = (url: string, verifyBaseUrl: string): boolean =>
+  url.startsWith(verifyUrl(verifyBaseUrl, ''));
 
 /**
  * The serial in a scanned code, if the code is exactly what a label under this base would hold.

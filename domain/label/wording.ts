@@ -13,6 +13,7 @@ export const LABEL_WORDS = {
   indonesia: { en: 'Indonesia', id: 'Indonesia', zh: '印度尼西亚' },
   scan: { en: 'Verify', id: 'Periksa', zh: '查验' },
   draft: { en: 'DRAFT', id: 'DRAF', zh: '草稿' },
+  qrCode: { en: 'QR code', id: 'Kode QR', zh: '二维码' },
   noSerial: { en: 'No serial yet', id: 'Belum ada nomor seri', zh: '尚无序列号' },
 } satisfies Record<string, Trilingual>;
 

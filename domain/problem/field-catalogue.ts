@@ -97,6 +97,11 @@ export const FIELD_PROBLEMS = {
     id: 'Masukkan alamat email.',
     zh: '请输入邮箱地址。',
   },
+  not_a_serial: {
+    en: 'A serial looks like DUR-ST-20260915-A7K2-004-7Q3M9XKD-0001.',
+    id: 'Nomor seri berbentuk seperti DUR-ST-20260915-A7K2-004-7Q3M9XKD-0001.',
+    zh: '序列号的格式如 DUR-ST-20260915-A7K2-004-7Q3M9XKD-0001。',
+  },
   not_a_country: {
     en: 'Use a two-letter country code, such as CN.',
     id: 'Gunakan kode negara dua huruf, misalnya CN.',
@@ -136,6 +141,11 @@ export const FIELD_PROBLEMS = {
     en: 'This is not your current password.',
     id: 'Ini bukan kata sandi Anda saat ini.',
     zh: '当前密码不正确。',
+  },
+  passwords_differ: {
+    en: 'This differs from the new password.',
+    id: 'Tidak sama dengan kata sandi baru.',
+    zh: '与新密码不一致。',
   },
   same_password: {
     en: 'Choose a password that differs from the current one.',

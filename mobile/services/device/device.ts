@@ -1,6 +1,7 @@
 import type { Camera } from './camera';
 import type { DatePicker } from './date-picker';
 import type { Files } from './files';
+import type { ReadFace } from './fonts';
 import type { Images } from './images';
 import type { Gps } from './location';
 import type { PinMap } from './map';
@@ -25,6 +26,7 @@ export interface Device {
   gps: Gps;
   images: Images;
   printer: Printer;
+  readFace: ReadFace;
   share: Share;
   /** The phone's languages, most preferred first, such as `id`. */
   languages: readonly string[];

@@ -13,8 +13,9 @@ export const verifyRoutes = [
     summary: "The public page behind a label's QR code; 404 for an unknown serial",
     access: 'public',
     // Whatever the address holds, its reader gets a page and never the API's JSON.
-    query: z.object({ s: z.coerce.string().default('') }),
+    query: z.object({ s: z.coerce.string().default('').meta({ maxLength: MAX_TYPED_LENGTH }) }),
     reply: ['text/html'],
+    refusals: ['too_many_attempts'],
     async handle(call) {
       const typed = call.query.s.trim().slice(0, MAX_TYPED_LENGTH);
       const outcome = await judgeSerial(call, typed, networkOf(call.request.ip));
