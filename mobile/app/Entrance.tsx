@@ -1,6 +1,9 @@
+import { may } from '@runut/domain/account/permissions';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useMemo, useState } from 'react';
 import { Portal } from 'react-native-paper';
+import { ConsolePointerScreen } from '../component/common/sign-in/ConsolePointerScreen';
+import { FirstPasswordScreen } from '../component/common/sign-in/FirstPasswordScreen';
 import { SignInScreen } from '../component/common/sign-in/SignInScreen';
 import { ErrorState } from '../component/ui/feedback/ErrorState';
 import { Routes } from '../routes/Routes';
@@ -30,6 +33,8 @@ export function Entrance() {
   if (started.failure)
     return <ErrorState error={started.failure} onRetry={() => setStarted(undefined)} />;
   if (!signedIn) return <SignInScreen />;
+  if (!may(signedIn.user.role, 'useApp')) return <ConsolePointerScreen />;
+  if (signedIn.user.mustChangePassword) return <FirstPasswordScreen />;
   return (
     <SignedInContext value={signedIn}>
       <Portal.Host>

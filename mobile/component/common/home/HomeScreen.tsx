@@ -1,18 +1,60 @@
+import { may } from '@runut/domain/account/permissions';
 import { useTranslation } from 'react-i18next';
-import { useSession, useUser } from '../../../app/context';
+import { useUser } from '../../../app/context';
+import { useGo } from '../../../routes/useGo';
+import { useSummaryQuery } from '../../../store/summary';
 import { Body } from '../../ui/Body';
 import { Button } from '../../ui/Button';
-import { useAction } from '../../ui/feedback/useAction';
-import { Screen } from '../../ui/Screen';
+import { Loaded } from '../../ui/feedback/Loaded';
+import { Row } from '../../ui/Row';
+import { Footer, Screen } from '../../ui/Screen';
+import { useRefresh } from '../../ui/useRefresh';
+import { SyncCard } from '../sync-queue/SyncCard';
+import { Greeting } from './Greeting';
+import { HarvestChart } from './HarvestChart';
+import { mainAction } from './main-action';
+import { ShipmentsCard } from './ShipmentsCard';
+import { Tiles } from './Tiles';
+import { useToday } from './useToday';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const sync = useAction(useSession().sync.now);
+  const go = useGo();
+  const { role } = useUser();
+  const summary = useSummaryQuery(useToday());
+  const action = summary.data && mainAction(role, summary.data);
   return (
-    <Screen title={useUser().fullName}>
-      <Body>
-        <Button label={t('home.syncNow')} busy={sync.busy} onPress={sync.run} />
+    <Screen>
+      <Body refreshControl={useRefresh()}>
+        <Greeting />
+        <SyncCard />
+        <Loaded query={summary}>
+          {({ counts, shipments, weeks }) => (
+            <>
+              <Tiles counts={counts} />
+              <ShipmentsCard shipments={shipments} />
+              {may(role, 'inspect') && (
+                <Row
+                  icon="source-branch"
+                  title={t('home.trace')}
+                  lines={[t('home.traceHint')]}
+                  onPress={() => go.to('Trace')}
+                />
+              )}
+              <HarvestChart weeks={weeks} />
+            </>
+          )}
+        </Loaded>
       </Body>
+      {action && (
+        <Footer>
+          <Button
+            icon={action.icon}
+            label={t(`home.action.${action.label}`)}
+            onPress={() => go.to(...action.opens)}
+          />
+        </Footer>
+      )}
     </Screen>
   );
 }

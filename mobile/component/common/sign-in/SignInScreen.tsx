@@ -6,14 +6,15 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useAppSelector } from '../../../store/hooks';
 import { Body } from '../../ui/Body';
 import { Button } from '../../ui/Button';
-import { Illustration } from '../../ui/feedback/Illustration';
 import { PasswordField } from '../../ui/form/PasswordField';
 import { TextField } from '../../ui/form/TextField';
 import { useSavingForm } from '../../ui/form/useSavingForm';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { Brand } from './Brand';
 import { LanguageChoice } from './LanguageChoice';
+import { Trail } from './Trail';
 
 export function SignInScreen() {
   const { t } = useTranslation();
@@ -30,14 +31,16 @@ export function SignInScreen() {
         <View className="items-center pt-2">
           <LanguageChoice />
         </View>
-        <View className="grow items-center justify-center">
-          <Illustration icon="tree-outline" />
-          <Text role="heading" variant="figure">
-            Runut
+        <View className="grow items-center justify-center gap-1">
+          <Brand />
+          <Text color="muted" className="pb-3 text-center">
+            {t('signIn.tagline')}
           </Text>
-          <Text color="muted">{t('signIn.tagline')}</Text>
+          <Trail />
         </View>
-        {hasExpired && <Notice tone="info" text={format.failure({ code: 'signed_out' })} />}
+        {hasExpired && (
+          <Notice tone="info" title={t('signIn.expired')} text={t('signIn.expiredBody')} />
+        )}
         <TextField
           control={form.control}
           name="email"
@@ -45,6 +48,8 @@ export function SignInScreen() {
           inputMode="email"
           autoCapitalize="none"
           autoComplete="email"
+          autoCorrect={false}
+          submitBehavior="submit"
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
