@@ -10,6 +10,8 @@ export interface Conditions {
   lng: number;
   accuracyM: number;
   camera: 'simulated' | 'browser';
+  /** What the simulated camera takes. Noise is the picture that compresses worst. */
+  shot: { width: number; height: number; isNoise?: boolean };
   /** The QR code held in front of the simulated camera. */
   qrText: string;
   locationPermission: PermissionState;
@@ -28,6 +30,7 @@ const DEFAULTS: Conditions = {
   lng: 120.176543,
   accuracyM: 8,
   camera: 'simulated',
+  shot: { width: 1200, height: 1600 },
   qrText: '',
   locationPermission: 'unasked',
   cameraPermission: 'unasked',

@@ -56,8 +56,12 @@ export const photoUpload = z.object({
 
 export type PhotoUpload = z.output<typeof photoUpload>;
 
+export const whyNoMorePhotos = (photoCount: number): Problem | undefined =>
+  photoCount < MAX_PHOTOS_PER_LOT
+    ? undefined
+    : new Problem('photo_limit', { params: { limit: MAX_PHOTOS_PER_LOT } });
+
 export function assertRoomForPhoto(photoCount: number): void {
-  if (photoCount >= MAX_PHOTOS_PER_LOT) {
-    throw new Problem('photo_limit', { params: { limit: MAX_PHOTOS_PER_LOT } });
-  }
+  const problem = whyNoMorePhotos(photoCount);
+  if (problem) throw problem;
 }

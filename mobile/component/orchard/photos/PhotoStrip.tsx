@@ -5,9 +5,8 @@ import { useUser } from '../../../app/context';
 import { useGo } from '../../../routes/useGo';
 import { usePhotosQuery } from '../../../store/records';
 import { LowAccuracyBadge } from '../../common/location/PlaceBadges';
-import { Badge } from '../../ui/Badge';
+import { NoPhotoBadge, UploadBadge } from './PhotoBadges';
 import { Thumbnail } from './Thumbnail';
-import { UploadBadge } from './UploadBadge';
 
 /** A lot's photos in a row. Each is fetched as it nears the screen, and opens the viewer. */
 export function PhotoStrip({ lotId }: { lotId: string }) {
@@ -17,9 +16,7 @@ export function PhotoStrip({ lotId }: { lotId: string }) {
   const { data: photos } = usePhotosQuery(lotId);
 
   if (!photos) return null;
-  if (photos.length === 0) {
-    return <Badge tone="warn" icon="camera-off-outline" label={t('photos.none')} />;
-  }
+  if (photos.length === 0) return <NoPhotoBadge />;
   return (
     <FlatList
       horizontal

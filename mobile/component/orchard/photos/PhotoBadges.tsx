@@ -15,3 +15,8 @@ export function UploadBadge({ photo }: { photo: LotPhoto }) {
   const state = photo.stamp ? photo.uploadState : 'awaited';
   return <Badge {...LOOKS[state]} label={t(`photos.state.${state}`)} />;
 }
+
+export function NoPhotoBadge() {
+  const { t } = useTranslation();
+  return <Badge tone="warn" icon="camera-off-outline" label={t('photos.none')} />;
+}

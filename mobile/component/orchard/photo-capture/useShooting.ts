@@ -1,0 +1,35 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { PhotoStamp } from '@runut/domain/photo/photo';
+import { useEffect, useRef, useState } from 'react';
+import { useDevice, useSession } from '../../../app/context';
+import { useGo } from '../../../routes/useGo';
+import { develop } from '../../../services/capture/develop';
+import type { Shutter } from '../../../services/device/camera';
+import { addPhoto } from '../../../services/records/photos';
+import { useAction } from '../../ui/feedback/useAction';
+import { useEasel } from './useEasel';
+
+/** Takes one photo, keeps it, and returns to the lot. */
+export function useShooting(lotId: string) {
+  const device = useDevice();
+  const session = useSession();
+  const { back } = useGo();
+  const { easel, imprint } = useEasel();
+  const shutter = useRef<Shutter>(null);
+  const [isKept, setKept] = useState(false);
+
+  const { run: shoot, busy } = useAction(async (stamp: PhotoStamp) => {
+    const shot = await shutter.current?.take();
+    if (!shot) return;
+    await develop({ ...device, imprint }, shot, stamp, (photo) => addPhoto(session, lotId, photo));
+    setKept(true);
+  });
+
+  // The banner is drawn on this screen, so leaving it halfway would lose the photo.
+  usePreventRemove(busy && !isKept, () => undefined);
+  useEffect(() => {
+    if (isKept) back();
+  }, [isKept, back]);
+
+  return { shutter, easel, shoot, isBusy: busy || isKept };
+}

@@ -1,0 +1,35 @@
+import { may } from '@runut/domain/account/permissions';
+import { useTranslation } from 'react-i18next';
+import { useSession, useUser } from '../../../app/context';
+import { useFormat } from '../../../i18n/useFormat';
+import type { LotPhoto } from '../../../services/database/photos';
+import { removePhoto } from '../../../services/records/photos';
+import { useLotDeliveriesQuery } from '../../../store/lots';
+import { DeleteButton } from '../../ui/DeleteButton';
+import { Text } from '../../ui/Text';
+
+/** The grower deletes a photo. The grower or an officer withdraws one that has not arrived. */
+export function RemovePhotoButton({ photo }: { photo: LotPhoto }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const session = useSession();
+  const { role } = useUser();
+  const { data: deliveries = [] } = useLotDeliveriesQuery(photo.lotId);
+  const action = photo.stamp ? 'delete' : 'withdraw';
+
+  if (!may(role, photo.stamp ? 'grow' : 'removePhoto')) return null;
+  if (photo.uploadState === 'done' && deliveries.some(({ qcStatus }) => qcStatus !== 'draft')) {
+    return (
+      <Text variant="small" color="night-muted" className="text-center">
+        {format.failure({ code: 'photo_is_evidence' })}
+      </Text>
+    );
+  }
+  return (
+    <DeleteButton
+      label={t(`photos.${action}`)}
+      question={{ title: t(`photos.${action}Title`), body: t(`photos.${action}Body`) }}
+      remove={() => removePhoto(session, photo)}
+    />
+  );
+}
