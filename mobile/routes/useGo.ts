@@ -23,9 +23,14 @@ export function useGo() {
       to(...[name, params]: Destination): void {
         // The second tap of a double tap finds this screen already covered.
         if (!navigation.isFocused()) return;
+        // A tab is always given new params, so that it drops the filters of an earlier visit.
         navigation.dispatch(
           isTab(role, name)
-            ? CommonActions.navigate(TABS_ROUTE, { screen: name, params }, { pop: true })
+            ? CommonActions.navigate(
+                TABS_ROUTE,
+                { screen: name, params: { ...params, openedAt: Date.now() } },
+                { pop: true },
+              )
             : StackActions.push(name, params),
         );
       },
