@@ -6,7 +6,9 @@ const config = getDefaultConfig(__dirname);
 // In a browser, SQLite and the QR reader are WebAssembly.
 config.resolver.assetExts.push('wasm');
 // On Node 20, Expo does not find the other workspaces by itself.
-config.watchFolders = ['mobile', 'domain'].map((name) => path.join(__dirname, '..', name));
+config.watchFolders = ['mobile', 'domain', 'node_modules'].map((name) =>
+  path.join(__dirname, '..', name),
+);
 
 module.exports = withNativeWind(config, {
   input: './global.css',
