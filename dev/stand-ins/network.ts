@@ -5,6 +5,7 @@ import { readConditions, watchConditions } from '../conditions';
 
 /** The real network reports, overruled by the panel's offline switch. */
 export const switchableNetwork = (real: Network): Network => ({
+  isInFront: real.isInFront,
   watch(listener) {
     let { offline } = readConditions();
     const stopReal = real.watch((seemsOnline) => listener(seemsOnline && !offline));

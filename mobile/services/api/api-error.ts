@@ -1,3 +1,4 @@
+import type { ProblemCode } from '@runut/domain/problem/catalogue';
 import type { Failure } from '../failure';
 
 export class ApiError extends Error {
@@ -20,3 +21,6 @@ export const isRefusal = (error: unknown): error is ApiError =>
   error.status >= 400 &&
   error.status < 500 &&
   !WORTH_RETRYING.includes(error.status);
+
+export const hasCode = (error: unknown, code: ProblemCode): boolean =>
+  error instanceof ApiError && error.failure.code === code;

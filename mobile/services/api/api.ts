@@ -40,7 +40,7 @@ export interface Api extends EvidenceApi {
   changePassword(change: PasswordChange): Promise<SignedIn>;
   /** Gives the record as the server now has it, or nothing after a delete. */
   push(write: Write): Promise<FeedRecords[WritableKind] | undefined>;
-  pull(cursor?: string): Promise<FeedPage>;
+  pull(cursor?: string, limit?: number): Promise<FeedPage>;
   read<Kind extends EditableKind>(kind: Kind, id: string): Promise<FeedRecords[Kind]>;
   uploadPhoto(photo: PhotoFile): Promise<StoredPhoto>;
   downloadPhoto(id: string, size: PhotoSize): Promise<Uint8Array>;

@@ -47,7 +47,12 @@ export function createHttpApi(baseUrl: string, tokens?: TokenKeeper): Api {
       });
       return isDelete ? undefined : record;
     },
-    pull: (cursor) => http({ url: '/sync', params: { cursor }, timeout: BULK_TIMEOUT_MS }),
+    pull: (cursor, limit) =>
+      http({
+        url: '/sync',
+        params: { cursor, limit },
+        timeout: limit ? undefined : BULK_TIMEOUT_MS,
+      }),
     read: (kind, id) => http({ url: `${PATHS[kind]}/${id}` }),
     uploadPhoto({ id, lotId, stamp, part }) {
       const data = new FormData();

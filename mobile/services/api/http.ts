@@ -3,7 +3,7 @@ import { REQUEST_ID_HEADER } from '@runut/domain/sync/feed';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { Failure } from '../failure';
 import type { TokenKeeper } from './api';
-import { ApiError, unreachable } from './api-error';
+import { ApiError, isRefusal, unreachable } from './api-error';
 
 const TIMEOUT_MS = 30_000;
 
@@ -33,6 +33,9 @@ export function createHttp(baseURL: string, keeper?: TokenKeeper): Http {
     // Not fetch, which on a phone cannot send a file by its URI.
     adapter: ['xhr', 'http'],
     validateStatus: null,
+    // Left alone, axios hands on a reply that was cut short as text.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
   });
   const http: Http = async <Body>(request: Request) => (await client.request<Body>(request)).data;
 
@@ -45,7 +48,8 @@ export function createHttp(baseURL: string, keeper?: TokenKeeper): Http {
     } catch (error) {
       const wasRefused = error instanceof ApiError && error.status === 401;
       if (wasRefused && tokens.current().refreshToken === data.refreshToken) tokens.expire();
-      throw error;
+      // The call that was waiting for the token has not itself been refused.
+      throw isRefusal(error) ? unreachable() : error;
     }
   }
 

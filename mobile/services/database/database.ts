@@ -1,4 +1,6 @@
+import { Problem } from '@runut/domain/problem/problem';
 import type { SqliteConnection, SqlValue } from '../device/sqlite';
+import { takeTurns } from '../turns';
 import { MIGRATIONS } from './migrations';
 
 export interface Reader {
@@ -13,6 +15,9 @@ export interface Transaction extends Reader {
 export interface Database extends Reader {
   /** Inside `work`, use only `tx`: a call on the database itself would wait for `work` to end. */
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** For bookkeeping that no screen shows. */
+  writeQuietly: Database['write'];
+  /** Lets what has been asked for finish. Any later call is refused. */
   close(): Promise<void>;
 }
 
@@ -22,12 +27,10 @@ export async function openDatabase(
   onWrite: () => void,
 ): Promise<Database> {
   // SQLite has one transaction a connection, and a stray statement would join the open one.
-  let last: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = last.then(work);
-    last = result.catch(() => undefined);
-    return result;
-  }
+  const takeTurn = takeTurns();
+  let isClosed = false;
+  const inTurn = <Result>(work: () => Promise<Result>) =>
+    isClosed ? Promise.reject(new Problem('signed_out')) : takeTurn(work);
 
   const tx: Transaction = {
     all: (sql, values = []) => connection.getAllAsync(sql, values),
@@ -67,6 +70,10 @@ export async function openDatabase(
       onWrite();
       return result;
     },
-    close: () => inTurn(() => connection.closeAsync()),
+    writeQuietly: (work) => inTurn(() => transaction(work)),
+    close() {
+      isClosed = true;
+      return takeTurn(() => connection.closeAsync());
+    },
   };
 }

@@ -75,8 +75,10 @@ export const MIGRATIONS = [
   CREATE TABLE outbox (
     seq INTEGER PRIMARY KEY AUTOINCREMENT,
     entry TEXT NOT NULL,
-    record_id TEXT AS (entry ->> 'recordId') STORED
+    record_id TEXT AS (entry ->> 'recordId') STORED,
+    has_failed INTEGER AS (entry -> 'failure' IS NOT NULL) STORED
   );
+  CREATE INDEX outbox_by_state ON outbox (has_failed, record_id);
   CREATE INDEX outbox_by_record ON outbox (record_id);
 
   -- The server's copy of each record that has entries in the outbox; null if it has none.
@@ -90,16 +92,34 @@ export const MIGRATIONS = [
     size_bytes INTEGER NOT NULL,
     state TEXT NOT NULL DEFAULT 'queued' CHECK (state IN ('queued', 'uploading', 'done', 'failed')),
     failures INTEGER NOT NULL DEFAULT 0,
+    -- When to try next or, once it is done, when it was.
     due_at INTEGER NOT NULL DEFAULT 0,
     failure TEXT
   );
   CREATE INDEX uploads_by_state ON uploads (state, due_at);
 
-  CREATE TABLE pull_state (
-    only_row INTEGER PRIMARY KEY CHECK (only_row = 1),
-    cursor TEXT,
-    synced_at TEXT
-  );
-  INSERT INTO pull_state (only_row) VALUES (1)
+  CREATE INDEX uploads_by_lot ON uploads (lot_id);
+
+  -- A file cannot be removed in a transaction, so it waits here until its row is gone for sure.
+  CREATE TABLE spent_files (photo_id TEXT NOT NULL);
+  CREATE TRIGGER spend_file AFTER DELETE ON uploads BEGIN
+    INSERT INTO spent_files VALUES (old.photo_id);
+  END;
+
+  -- All that is still to be sent. A photo is its outbox entry first, and then its bytes.
+  CREATE VIEW queue AS
+    SELECT seq, seq AS place, record_id, has_failed FROM outbox
+    UNION ALL
+    SELECT NULL, rowid, photo_id, state = 'failed' FROM uploads
+    WHERE state IN ('queued', 'uploading', 'failed')
+      AND photo_id NOT IN (SELECT record_id FROM outbox);
+
+  CREATE TABLE pull_state (only_row INTEGER PRIMARY KEY CHECK (only_row = 1), state TEXT NOT NULL);
+
+  -- These three are for a server that has been restored from a backup.
+  CREATE TABLE receipts (id TEXT PRIMARY KEY, version INTEGER NOT NULL);
+  CREATE TABLE sent_deletions (step TEXT NOT NULL, sent_at INTEGER NOT NULL);
+  CREATE INDEX sent_deletions_by_age ON sent_deletions (sent_at);
+  CREATE TABLE before_restore (id TEXT PRIMARY KEY, kind TEXT NOT NULL, doc TEXT NOT NULL)
   `,
 ];

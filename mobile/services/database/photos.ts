@@ -1,7 +1,7 @@
 import type { Photo, PhotoStamp } from '@runut/domain/photo/photo';
 import type { Failure } from '../failure';
 import type { Reader } from './database';
-import { selectRecords } from './records';
+import { AMONG, selectRecords } from './records';
 import { selectUploads, type UploadState } from './uploads';
 
 /** A photo as a screen shows it, whichever phone took it. */
@@ -44,7 +44,7 @@ export async function listPhotos(db: Reader, lotId: string): Promise<LotPhoto[]>
 export const lotsAwaitingPhotos = (db: Reader, lotIds: string[]) =>
   db.all<{ lotId: string; lotCode: string }>(
     `SELECT id AS lotId, doc ->> 'lotCode' AS lotCode FROM lots
-     WHERE id IN (SELECT value FROM json_each(?)) AND EXISTS (
+     WHERE id ${AMONG} AND EXISTS (
        SELECT 1 FROM photos WHERE lot_id = lots.id AND photos.doc ->> 'uploadState' = 'queued')
      ORDER BY lotCode`,
     [JSON.stringify(lotIds)],

@@ -16,6 +16,9 @@ export const TABLES: Record<FeedKind, string> = {
 
 export const PAGE_SIZE = 40;
 
+/** `id ${AMONG}` takes a JSON array, so that a list of any length is one value. */
+export const AMONG = 'IN (SELECT value FROM json_each(?))';
+
 export type SyncState = 'synced' | 'local' | 'failed';
 
 /** A record as this phone has it. */

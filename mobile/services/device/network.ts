@@ -7,6 +7,7 @@ export interface Network {
    * front. It is a hint, never a reason not to try. Returns a function that stops the reports.
    */
   watch(listener: (seemsOnline: boolean) => void): () => void;
+  isInFront(): boolean;
 }
 
 export function netInfoNetwork(apiUrl: string): Network {
@@ -16,16 +17,19 @@ export function netInfoNetwork(apiUrl: string): Network {
     reachabilityTest: (response) => Promise.resolve(response.status === 200),
   });
   return {
+    isInFront: () => AppState.currentState !== 'background',
     watch(listener) {
       let last = '';
+      let seemsOnline = true;
       const stopNetInfo = NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
         // It also fires for every change of signal strength.
         const now = [type, isConnected, isInternetReachable].join();
-        if (now !== last) listener(isConnected !== false);
+        seemsOnline = isConnected !== false;
+        if (now !== last) listener(seemsOnline);
         last = now;
       });
       const appState = AppState.addEventListener('change', (state) => {
-        if (state === 'active') listener(true);
+        if (state === 'active') listener(seemsOnline);
       });
       return () => {
         stopNetInfo();

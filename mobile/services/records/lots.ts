@@ -1,17 +1,12 @@
-import {
-  assertHarvested,
-  editLot,
-  lotFields,
-  type Lot,
-  type LotFields,
-} from '@runut/domain/lot/lot';
+import { assertHarvested, editLot, type Lot, type LotFields } from '@runut/domain/lot/lot';
 import { provisionalLotCode, sequenceOf } from '@runut/domain/lot/lot-code';
 import type { Orchard } from '@runut/domain/orchard/orchard';
 import { Problem } from '@runut/domain/problem/problem';
 import type { Reader } from '../database/database';
 import { exists, findRecord } from '../database/records';
 import type { Session } from '../session/session';
-import { editStep, firstVersion, requireRecord, save } from './save';
+import { editStep } from '../sync/merge';
+import { firstVersion, requireRecord, save } from './save';
 
 const isInShipment = (db: Reader, id: string) =>
   exists(db, 'SELECT 1 FROM deliveries WHERE lot_id = ?', [id]);
@@ -64,11 +59,7 @@ export const changeLot = (session: Session, opened: Lot, edit: Partial<LotFields
       const orchard = await requireRecord(tx, 'orchards', opened.orchardId);
       edited.lotCode = await proposeCode(tx, orchard, edited.harvestDate);
     }
-    return editStep(
-      'lots',
-      { opened, edited, fields: lotFields.keyof().options },
-      { title: edited.lotCode, needs: [opened.orchardId] },
-    );
+    return editStep('lots', opened, edited);
   });
 
 export const removeLot = (session: Session, lot: Lot) =>

@@ -1,6 +1,5 @@
 import {
   editOrchard,
-  orchardFields,
   settleOrchard,
   type Orchard,
   type OrchardFields,
@@ -10,7 +9,8 @@ import { ORCHARD_SHORT_ID_LENGTH, shortIdFrom } from '@runut/domain/short-id';
 import type { Reader } from '../database/database';
 import { exists, findRecord } from '../database/records';
 import type { Session } from '../session/session';
-import { editStep, firstVersion, save } from './save';
+import { editStep } from '../sync/merge';
+import { firstVersion, save } from './save';
 
 const hasLots = (db: Reader, id: string) =>
   exists(db, 'SELECT 1 FROM lots WHERE orchard_id = ?', [id]);
@@ -39,12 +39,8 @@ export const addOrchard = (session: Session, id: string, fields: OrchardFields) 
 export const changeOrchard = (session: Session, opened: Orchard, edit: Partial<OrchardFields>) =>
   save(session, async (tx) => {
     const edited = editOrchard(opened, edit, { hasLots: await hasLots(tx, opened.id) });
-    await assertGaccFree(tx, edited);
-    return editStep(
-      'orchards',
-      { opened, edited, fields: orchardFields.keyof().options },
-      { title: edited.name },
-    );
+    if (edited.gaccRegNo !== opened.gaccRegNo) await assertGaccFree(tx, edited);
+    return editStep('orchards', opened, edited);
   });
 
 export const removeOrchard = (session: Session, orchard: Orchard) =>

@@ -1,13 +1,10 @@
-import {
-  packingHouseFields,
-  type PackingHouse,
-  type PackingHouseFields,
-} from '@runut/domain/packing-house/packing-house';
+import type { PackingHouse, PackingHouseFields } from '@runut/domain/packing-house/packing-house';
 import { completePlace, withEdit } from '@runut/domain/place/location';
 import { Problem } from '@runut/domain/problem/problem';
 import { exists, findRecord } from '../database/records';
 import type { Session } from '../session/session';
-import { editStep, firstVersion, save } from './save';
+import { editStep } from '../sync/merge';
+import { firstVersion, save } from './save';
 
 export const addHouse = (session: Session, id: string, fields: PackingHouseFields) =>
   save(session, async (tx) => {
@@ -30,12 +27,7 @@ export function changeHouse(
   opened: PackingHouse,
   edit: Partial<PackingHouseFields>,
 ) {
-  const edited = withEdit(opened, edit);
-  const step = editStep(
-    'packingHouses',
-    { opened, edited, fields: packingHouseFields.keyof().options },
-    { title: edited.name },
-  );
+  const step = editStep('packingHouses', opened, withEdit(opened, edit));
   return save(session, () => Promise.resolve(step));
 }
 

@@ -1,30 +1,14 @@
 import type { PhotoSize } from '../api/api';
 import type { LotPhoto } from '../database/photos';
-import type { FileFolder } from '../device/files';
 import type { Session } from '../session/session';
-import { photoFileName } from '../sync/upload';
+import { photoFileName } from '../sync/photo-files';
 
-const MAX_CACHE_BYTES = 50_000_000;
-
-/** Removes the oldest files until the rest fit. */
-async function trim(cache: FileFolder): Promise<void> {
-  let bytes = 0;
-  for (const file of (await cache.list()).sort((a, b) => b.modifiedAt - a.modifiedAt)) {
-    bytes += file.sizeBytes;
-    if (bytes > MAX_CACHE_BYTES) await cache.remove(file.name);
-  }
-}
-
-/** A URI that an image can show. Other people's photos are fetched once, into a bounded cache. */
+/** A URI that an image can show. A photo that is not on the phone is fetched once, into the cache. */
 export async function photoUri(
   { api, photoFiles, photoCache }: Session,
   { id, isOwn, size }: Pick<LotPhoto, 'id' | 'isOwn'> & { size: PhotoSize },
 ): Promise<string> {
-  if (isOwn) return photoFiles.uriOf(photoFileName(id));
-  const name = `${size}-${photoFileName(id)}`;
-  if (!(await photoCache.has(name))) {
-    await photoCache.write(name, await api.downloadPhoto(id, size));
-    await trim(photoCache);
-  }
-  return photoCache.uriOf(name);
+  if (isOwn && (await photoFiles.has(photoFileName(id))))
+    return photoFiles.uriOf(photoFileName(id));
+  return photoCache.uriOf(id, size, () => api.downloadPhoto(id, size));
 }

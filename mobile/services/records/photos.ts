@@ -1,9 +1,11 @@
-import { assertRoomForPhoto, type ExpectedPhoto, type PhotoStamp } from '@runut/domain/photo/photo';
+import { assertRoomForPhoto, type PhotoStamp } from '@runut/domain/photo/photo';
+import { entriesOf, newEntry } from '../database/outbox';
 import { listPhotos, type LotPhoto } from '../database/photos';
-import { insertUpload } from '../database/uploads';
+import { insertUpload, requeueUpload } from '../database/uploads';
 import type { Session } from '../session/session';
 import { enqueue } from '../sync/overlay';
-import { photoFileName } from '../sync/upload';
+import { photoFileName } from '../sync/photo-files';
+import { announceStep } from '../sync/steps';
 import { requireRecord, save } from './save';
 
 /** A stamped, compressed JPEG in a temporary file. */
@@ -21,38 +23,21 @@ export async function addPhoto(
 ): Promise<void> {
   const { db, photoFiles, random, sync } = session;
   const id = random.uuid();
-  const idempotencyKey = random.uuid();
   try {
-    await photoFiles.adopt(uri, photoFileName(id));
-    await db.write(async (tx) => {
+    const { idempotencyKey } = await db.write(async (tx) => {
+      await photoFiles.adopt(uri, photoFileName(id));
       const lot = await requireRecord(tx, 'lots', lotId);
       assertRoomForPhoto((await listPhotos(tx, lotId)).length);
-      const queuedAt = new Date().toISOString();
+      const entry = newEntry(random, announceStep(id, lotId, lot.lotCode));
       await insertUpload(tx, { photoId: id, lotId, stamp, sizeBytes });
-      await enqueue(tx, {
-        kind: 'photos',
-        action: 'create',
-        recordId: id,
-        title: lot.lotCode,
-        body: { id, lotId },
-        effect: {
-          id,
-          lotId,
-          uploadState: 'queued',
-          createdAt: queuedAt,
-          deletedAt: null,
-        } satisfies ExpectedPhoto,
-        seen: {},
-        needs: [lotId],
-        idempotencyKey,
-        queuedAt,
-      });
+      await enqueue(tx, entry);
+      return entry;
     });
+    void sync.awaitAnswer(idempotencyKey);
   } catch (error) {
     await photoFiles.remove(photoFileName(id));
     throw error;
   }
-  void sync.awaitAnswer(idempotencyKey);
 }
 
 /** Deletes a photo, or withdraws one that has not arrived. */
@@ -69,11 +54,11 @@ export const removePhoto = (session: Session, photo: LotPhoto) =>
   });
 
 export async function retryPhoto({ db, sync }: Session, photoId: string): Promise<void> {
-  await db.write((tx) =>
-    tx.run(
-      `UPDATE uploads SET state = 'queued', failures = 0, failure = NULL WHERE photo_id = ? AND state = 'failed'`,
-      [photoId],
-    ),
-  );
+  await db.write(async (tx) => {
+    const [announcement] = await entriesOf(tx, photoId);
+    if (announcement?.action === 'create')
+      await enqueue(tx, { ...announcement, failure: undefined });
+    await requeueUpload(tx, photoId);
+  });
   void sync.now();
 }

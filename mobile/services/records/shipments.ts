@@ -7,7 +7,6 @@ import {
 } from '@runut/domain/shipment/qc';
 import {
   lotIdsOf,
-  shipmentFields,
   totalBoxes,
   type Shipment,
   type ShipmentFields,
@@ -17,10 +16,9 @@ import type { Reader } from '../database/database';
 import { lotsAwaitingPhotos } from '../database/photos';
 import { findRecord } from '../database/records';
 import type { Session } from '../session/session';
-import { only } from '../sync/merge';
-import { editStep, firstVersion, requireRecord, save } from './save';
-
-const FIELDS = shipmentFields.keyof().options;
+import { editStep, FIELDS, valuesOf } from '../sync/merge';
+import { AS_DRAFT } from '../sync/steps';
+import { firstVersion, requireRecord, save } from './save';
 
 const about = (shipment: Shipment) => ({
   kind: 'shipments' as const,
@@ -64,13 +62,7 @@ export const addShipment = (session: Session, id: string, fields: ShipmentFields
     const effect = {
       ...firstVersion(id),
       ...(await filledIn(tx, fields)),
-      shortId: '',
-      qcStatus: 'draft',
-      qcReason: null,
-      qcOfficerId: null,
-      qcAt: null,
-      history: [],
-      labelRuns: [],
+      ...AS_DRAFT,
     } satisfies Shipment;
     return { ...about(effect), action: 'create', body: { ...fields, id }, effect };
   });
@@ -80,7 +72,7 @@ export const changeShipment = (session: Session, opened: Shipment, edit: Partial
     const current = await requireRecord(tx, 'shipments', opened.id);
     assertEditable(current.pendingStatus ?? current.qcStatus);
     const edited = { ...opened, ...(await filledIn(tx, { ...opened, ...edit }, opened.lots)) };
-    return editStep('shipments', { opened, edited, fields: FIELDS }, about(edited));
+    return editStep('shipments', opened, edited);
   });
 
 export const removeShipment = (session: Session, shipment: Shipment) =>
@@ -99,8 +91,7 @@ export const submitShipment = (session: Session, seen: Shipment) =>
     return {
       ...about(seen),
       action: 'submit',
-      body: { version: seen.version },
-      seen: only({ ...seen }, [...FIELDS, 'qcAt']),
+      seen: valuesOf({ ...seen }, [...FIELDS.shipments, 'qcAt']),
       effect: { pendingStatus: 'submitted' },
     };
   });
@@ -113,7 +104,9 @@ export const decideShipment = (session: Session, seen: Shipment, decision: Infor
     return {
       ...about(seen),
       action: 'decide',
-      body: { ...decision, seenFindings: decision.seenFindings ?? [], version: seen.version },
+      body: { ...decision, seenFindings: decision.seenFindings ?? [] },
+      // A restored server counts versions again, so the number alone would not do.
+      seen: { version: seen.version, updatedAt: seen.updatedAt },
       effect: { pendingStatus: decision.qcStatus },
     };
   });

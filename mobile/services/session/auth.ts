@@ -2,6 +2,7 @@ import type { Credentials, PasswordChange, SignedIn, User } from '@runut/domain/
 import { Problem } from '@runut/domain/problem/problem';
 import type { Services } from '../services';
 import type { SyncStatus } from '../sync/sync';
+import { takeTurns } from '../turns';
 import { openSession, type Session } from './session';
 
 const SIGN_IN_KEY = 'sign-in';
@@ -22,33 +23,57 @@ export function createAuth(services: Services, listeners: AuthListeners) {
   const { apiUrl } = services.environment;
   let active: Awaited<ReturnType<typeof open>> | undefined;
 
+  // Tokens that were still being written must not land after the sign-out that removes them.
+  const inTurn = takeTurns();
+  const store = (signedIn: SignedIn) =>
+    inTurn(() => secrets.set(SIGN_IN_KEY, JSON.stringify({ apiUrl, signedIn })));
+
   async function open(first: SignedIn) {
     let signedIn = first;
     let isOpen = true;
+    let isChangingPassword = false;
 
     // A reply can arrive after its session has ended, and must then change nothing.
     async function keep(change: Partial<SignedIn>): Promise<void> {
       if (!isOpen) return;
       signedIn = { ...signedIn, ...change };
-      await secrets.set(SIGN_IN_KEY, JSON.stringify({ apiUrl, signedIn }));
-      if (change.user) listeners.onUser(change.user);
+      await store(signedIn);
+      if (change.user && active?.session === session) listeners.onUser(change.user);
     }
 
     async function end(cause: 'asked' | 'expired'): Promise<void> {
       if (!isOpen) return;
       isOpen = false;
       session.sync.stop();
-      await secrets.remove(SIGN_IN_KEY);
-      active = undefined;
-      listeners.onSignedOut(cause);
       // Offline, the token cannot be revoked; it is gone from the phone and lapses by itself.
       if (cause === 'asked') session.api.signOut(signedIn.refreshToken).catch(() => undefined);
-      await session.db.close();
+      try {
+        await inTurn(() => secrets.remove(SIGN_IN_KEY));
+      } finally {
+        active = undefined;
+        listeners.onSignedOut(cause);
+        // Whatever is under way ends at its next step, and is sent again at the next sign-in.
+        await inTurn(session.db.close);
+      }
+    }
+
+    // The change ends the old tokens, and a sync may hear of that before the new ones have arrived.
+    async function changePassword(change: PasswordChange): Promise<void> {
+      isChangingPassword = true;
+      try {
+        await keep(await session.api.changePassword(change));
+      } finally {
+        isChangingPassword = false;
+      }
+    }
+
+    function expire(): void {
+      if (!isChangingPassword) end('expired').catch(() => undefined);
     }
 
     const session: Session = await openSession(services, {
       user: () => signedIn.user,
-      tokens: { current: () => signedIn, replace: keep, expire: () => void end('expired') },
+      tokens: { current: () => signedIn, replace: keep, expire },
       async onUser(user) {
         if (JSON.stringify(user) !== JSON.stringify(signedIn.user)) await keep({ user });
       },
@@ -57,13 +82,13 @@ export function createAuth(services: Services, listeners: AuthListeners) {
       },
       onRecords: listeners.onRecords,
     });
-    return { session, keep, end };
+    return { session, changePassword, end };
   }
 
   async function begin(signedIn: SignedIn): Promise<void> {
-    const opened = (active = await open(signedIn));
-    await opened.keep(signedIn);
-    void opened.session.sync.now();
+    active = await open(signedIn);
+    listeners.onUser(active.session.user);
+    void active.session.sync.now();
   }
 
   function current() {
@@ -79,13 +104,14 @@ export function createAuth(services: Services, listeners: AuthListeners) {
         apiUrl: string;
         signedIn: SignedIn;
       } | null;
-      if (kept?.apiUrl === apiUrl) await begin(kept.signedIn);
+      if (!active && kept?.apiUrl === apiUrl) await begin(kept.signedIn);
     },
-    signIn: async (credentials: Credentials) => begin(await services.connect().signIn(credentials)),
-    async changePassword(change: PasswordChange): Promise<void> {
-      const { session, keep } = current();
-      await keep(await session.api.changePassword(change));
+    async signIn(credentials: Credentials): Promise<void> {
+      const signedIn = await services.connect().signIn(credentials);
+      await store(signedIn);
+      await begin(signedIn);
     },
+    changePassword: (change: PasswordChange) => current().changePassword(change),
     signOut: () => current().end('asked'),
   };
 }

@@ -1,19 +1,18 @@
 import type { User } from '@runut/domain/account/account';
 import type { TokenKeeper } from '../api/api';
 import { openDatabase } from '../database/database';
-import type { FileFolder } from '../device/files';
-import type { Random } from '../device/random';
 import type { Services } from '../services';
+import type { Link } from '../sync/link';
+import { createPhotoCache } from '../sync/photo-cache';
 import { startSync, type Sync, type SyncStatus } from '../sync/sync';
-import type { PhotoLink } from '../sync/upload';
+import { takeTurns, type InTurn } from '../turns';
 
-/** One signed-in user's database, files and line to the server. */
-export interface Session extends PhotoLink {
+/** All that a signed-in user works with. */
+export interface Session extends Link {
   readonly user: User;
-  /** Other people's photos. The system may empty it at any time. */
-  photoCache: FileFolder;
-  random: Random;
   sync: Sync;
+  /** Keeps one save from overlapping another. */
+  inTurn: InTurn;
 }
 
 interface Holder {
@@ -28,20 +27,23 @@ export async function openSession(
   { device, environment, connect }: Services,
   holder: Holder,
 ): Promise<Session> {
+  const userId = holder.user().id;
   // One database and folder for each server and user: nobody sees or sends another's work.
-  const name = `${environment.apiUrl}-${holder.user().id}`.replace(/\W+/g, '-');
-  const link = {
+  const name = `${environment.apiUrl}-${userId}`.replace(/\W+/g, '-');
+  const link: Link = {
+    userId,
     db: await openDatabase(await device.sqlite.open(name), holder.onRecords),
     api: connect(holder.tokens),
     photoFiles: device.files.folder('documents', name),
+    photoCache: createPhotoCache(device.files.folder('cache', name)),
+    random: device.random,
   };
   return {
     ...link,
     get user() {
       return holder.user();
     },
-    photoCache: device.files.folder('cache', name),
-    random: device.random,
     sync: await startSync(link, device.network, holder),
+    inTurn: takeTurns(),
   };
 }

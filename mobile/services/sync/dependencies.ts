@@ -3,23 +3,39 @@ import type { Entry } from '../database/outbox';
 /** Whether `entry` must not be sent while `other` is still in the outbox. */
 export function waitsFor(entry: Entry, other: Entry): boolean {
   const isEarlier = other.seq < entry.seq;
-  if (other.recordId === entry.recordId) return isEarlier;
-  if (entry.needs.includes(other.recordId)) {
-    // A submit freezes its house's name, and a first lot fixes its orchard's commodity.
-    const wouldFixOldValues = entry.action === 'submit' || 'commodity' in other.body;
-    return other.action === 'create' || (isEarlier && wouldFixOldValues);
+  if (other.recordId === entry.recordId)
+    return isEarlier && !(entry.action === 'delete' && other.action === 'edit');
+
+  // An orchard or a packing house can go only after what it holds. A lot takes its photos along.
+  if (entry.action === 'delete') {
+    const empties = other.action === 'delete' && other.needs.includes(entry.recordId);
+    return isEarlier && empties && !other.failure && other.kind !== 'photos';
   }
-  return isEarlier && entry.action === 'delete' && other.needs.includes(entry.recordId);
+
+  if (!entry.needs.includes(other.recordId)) return false;
+  // A submit freezes its house's name, and a first lot fixes its orchard's commodity.
+  const wouldFixOldValues =
+    entry.action === 'submit' || other.body.commodity !== other.seen.commodity;
+  return other.action === 'create' || (isEarlier && other.action === 'edit' && wouldFixOldValues);
 }
 
-/** An entry, and all that would make no sense without it. Later edits stand on their own. */
-export function withDependents(entry: Entry, outbox: readonly Entry[]): Entry[] {
-  const found = new Set([entry]);
-  for (const gone of found) {
-    for (const other of outbox) {
-      const standsAlone = gone.action !== 'create' && other.action === 'edit';
-      if (waitsFor(other, gone) && !standsAlone) found.add(other);
-    }
-  }
-  return [...found];
+/** Groups entries under the ids that `idsOf` gives, so that none is compared with all the rest. */
+export function indexBy(outbox: readonly Entry[], idsOf: (entry: Entry) => string[]) {
+  const index = new Map<string, Set<Entry>>();
+  for (const entry of outbox)
+    for (const id of idsOf(entry)) index.set(id, (index.get(id) ?? new Set<Entry>()).add(entry));
+  return (id: string): Entry[] => [...(index.get(id) ?? [])];
+}
+
+export const recordsOf = (entry: Entry): string[] => [entry.recordId, ...entry.needs];
+
+/** Gives, for any entry of this outbox, those that it waits for. */
+export function blockersIn(outbox: readonly Entry[]): (entry: Entry) => Entry[] {
+  const writesTo = indexBy(outbox, ({ recordId }) => [recordId]);
+  const writesUnder = indexBy(outbox, ({ needs }) => needs);
+  return (entry) =>
+    [
+      ...recordsOf(entry).flatMap(writesTo),
+      ...(entry.action === 'delete' ? writesUnder(entry.recordId) : []),
+    ].filter((other) => waitsFor(entry, other));
 }

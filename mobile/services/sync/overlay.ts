@@ -1,14 +1,17 @@
 import type { FeedKind } from '@runut/domain/sync/feed';
 import type { Reader, Transaction } from '../database/database';
 import { entriesOf, putEntry, type Entry, type Fields, type NewEntry } from '../database/outbox';
-import { TABLES, type SyncState } from '../database/records';
+import { AMONG, TABLES, type SyncState } from '../database/records';
+import { refreshNamesOf } from './borrowed-names';
 
 // A record on the phone is always the server's copy with the outbox replayed over it. Nothing edits
 // it directly, so a pull cannot undo an unsent change, and a discarded change leaves no trace.
 
-export async function serverCopyOf(db: Reader, id: string): Promise<Fields | null> {
+/** A record as the server last told of it, without any unsent change. */
+export async function serverCopyOf(db: Reader, kind: FeedKind, id: string): Promise<Fields | null> {
   const copy = await db.first<{ doc: string | null }>(
-    'SELECT doc FROM server_copies WHERE id = ?',
+    `SELECT doc FROM server_copies WHERE id = ?1
+     UNION ALL SELECT doc FROM ${TABLES[kind]} WHERE id = ?1 AND sync_state = 'synced'`,
     [id],
   );
   return JSON.parse(copy?.doc ?? 'null') as Fields | null;
@@ -29,13 +32,14 @@ function stateOf(entries: Entry[]): SyncState {
 /** Rebuilds a record after its outbox entries or its server copy changed. */
 export async function rebuild(tx: Transaction, kind: FeedKind, id: string): Promise<void> {
   const entries = await entriesOf(tx, id);
-  const record = entries.reduce(replay, await serverCopyOf(tx, id));
+  const record = entries.reduce(replay, await serverCopyOf(tx, kind, id));
   if (record) {
     await tx.run(`INSERT OR REPLACE INTO ${TABLES[kind]} (id, doc, sync_state) VALUES (?, ?, ?)`, [
       id,
       JSON.stringify(record),
       stateOf(entries),
     ]);
+    await refreshNamesOf(tx, kind, id);
   } else {
     await tx.run(`DELETE FROM ${TABLES[kind]} WHERE id = ?`, [id]);
   }
@@ -65,12 +69,10 @@ export async function takeFromServer(
     `INSERT OR REPLACE INTO ${table} (id, doc) SELECT value ->> 'id', value FROM json_each(?)`,
     [JSON.stringify(changed)],
   );
-  await tx.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
-    JSON.stringify(deletedIds),
-  ]);
+  await tx.run(`DELETE FROM ${table} WHERE id ${AMONG}`, [JSON.stringify(deletedIds)]);
 
   const withUnsentWork = await tx.all<{ id: string }>(
-    'SELECT id FROM server_copies WHERE id IN (SELECT value FROM json_each(?))',
+    `SELECT id FROM server_copies WHERE id ${AMONG}`,
     [JSON.stringify([...changed.map(({ id }) => id), ...deletedIds])],
   );
   for (const { id } of withUnsentWork) {

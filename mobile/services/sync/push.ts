@@ -1,86 +1,76 @@
-import type { Api } from '../api/api';
-import { ApiError, isRefusal } from '../api/api-error';
-import type { Database } from '../database/database';
-import { deleteEntry, findEntry, listEntries, type Entry, type Fields } from '../database/outbox';
-import type { Failure } from '../failure';
-import { waitsFor } from './dependencies';
-import { clashingFields, differ } from './merge';
-import { enqueue, serverCopyOf, takeFromServer } from './overlay';
+import { ApiError } from '../api/api-error';
+import { listEntries, type Entry } from '../database/outbox';
+import { readPullState } from '../database/pull-state';
+import { blockersIn } from './dependencies';
+import type { Link } from './link';
+import { wasRestored } from './pull';
+import { send } from './send';
 
-/** The failure of an edit that waits for the user to choose between two values. */
-export const EDIT_CLASH = 'edit_clash';
+/** A request that has failed this often, while the server answers others, no longer stops the rest. */
+const FAULTS_BEFORE_PASSING = 3;
+const RESTORE_CHECK = 'restore check';
 
-const MERGE_TRIES = 3;
-
-export interface Link {
-  db: Database;
-  api: Api;
+interface Pushed {
+  /** Why something is still to be tried again. */
+  fault?: unknown;
+  hasSent?: boolean;
+  /** An entry needs the server's newer copy of its record. */
+  isBehind?: boolean;
+  /** An entry was waiting for a later one, which has now gone through. */
+  hasMore?: boolean;
 }
 
-/**
- * An edit has been merged with the server's copy, so it names that version. A submit may too, if
- * that copy is what the user saw. A decision only ever names the version that the officer saw.
- */
-function bodyToSend({ action, body, seen }: Entry, server: Fields | null): Fields {
-  if (!server) return body;
-  const isAsSeen = action === 'submit' && !differ(seen, server, Object.keys(seen));
-  return action === 'edit' || isAsSeen ? { ...body, version: server.version } : body;
-}
+/** Gives a function that sends the outbox in order. It throws when the server is out of reach. */
+export function createPush(link: Link, onAccepted: (entry: Entry) => void) {
+  const faults = new Map<string, number>();
 
-/** Sends one entry, and says why if it now needs the user. Throws if it should be tried later. */
-async function send({ db, api }: Link, entry: Entry): Promise<Failure | undefined> {
-  const { kind, action, recordId, idempotencyKey } = entry;
-  for (let tries = 1; ; tries += 1) {
-    const server = await serverCopyOf(db, recordId);
-    if (action === 'edit' && server && clashingFields(entry, server).length > 0)
-      return { code: EDIT_CLASH };
+  function isWorthPassing(key: string, fault: unknown): boolean {
+    faults.set(key, (faults.get(key) ?? 0) + 1);
+    const isOfAllRequests = !(fault instanceof ApiError) || [401, 429, 503].includes(fault.status);
+    return !isOfAllRequests && (faults.get(key) ?? 0) >= FAULTS_BEFORE_PASSING;
+  }
+
+  /** After a restore a new lot would take a lost one's code, so a phone that has been away asks. */
+  async function reasonToWait(): Promise<Pushed | undefined> {
     try {
-      const record = await api.push({
-        kind,
-        action,
-        recordId,
-        idempotencyKey,
-        body: bodyToSend(entry, server),
-      });
-      await db.write(async (tx) => {
-        await deleteEntry(tx, entry);
-        if (record && !record.deletedAt) await takeFromServer(tx, kind, [record]);
-        else await takeFromServer(tx, kind, [], [recordId]);
-      });
-      return undefined;
-    } catch (error) {
-      if (!isRefusal(error)) throw error;
-      if (error.failure.code !== 'stale_version' || action !== 'edit' || kind === 'photos')
-        return error.failure;
-      if (tries === MERGE_TRIES) throw error;
-      const current = await api.read(kind, recordId);
-      await db.write((tx) => takeFromServer(tx, kind, [current]));
+      const mustPullFirst = await wasRestored(link);
+      faults.delete(RESTORE_CHECK);
+      return mustPullFirst ? { hasMore: true } : undefined;
+    } catch (fault) {
+      if (fault instanceof ApiError && fault.status === 0) throw fault;
+      return isWorthPassing(RESTORE_CHECK, fault) ? undefined : { fault };
     }
   }
-}
 
-const markFailed = (db: Database, entry: Entry, failure: Failure) =>
-  db.write(async (tx) => {
-    if (await findEntry(tx, entry)) await enqueue(tx, { ...entry, failure });
-  });
+  return async ({ hasBeenAway }: { hasBeenAway: boolean }): Promise<Pushed> => {
+    const outbox = await listEntries(link.db);
+    const blockersOf = blockersIn(outbox);
+    const untried = new Set(outbox.filter(({ failure }) => !failure));
+    const settled = new Set<Entry>();
+    const isFree = (entry: Entry) => blockersOf(entry).every((other) => settled.has(other));
 
-/** Sends the outbox in order. An entry that does not go through holds back only what depends on it. */
-export async function push(link: Link, onAnswered: (entry: Entry) => void): Promise<void> {
-  const unsent = new Set(await listEntries(link.db));
-  let fault: ApiError | undefined;
-  for (const entry of unsent) {
-    if (entry.failure || [...unsent].some((other) => waitsFor(entry, other))) continue;
-    if (!(await findEntry(link.db, entry))) continue;
-    try {
-      const failure = await send(link, entry);
-      if (failure) await markFailed(link.db, entry, failure);
-      else unsent.delete(entry);
-      onAnswered(entry);
-    } catch (error) {
-      // A fault may be this entry's alone. Anything else would stop the rest just the same.
-      if (!(error instanceof ApiError && error.failure.code === 'server_fault')) throw error;
-      fault = error;
+    if (![...untried].some(isFree) || (await readPullState(link.db)).isRestoring) return {};
+    const wait = hasBeenAway && (await reasonToWait());
+    if (wait) return wait;
+
+    let fault: unknown;
+    let isBehind = false;
+    for (const entry of untried) {
+      if (!isFree(entry)) continue;
+      untried.delete(entry);
+      try {
+        const outcome = await send(link, entry);
+        // A refused deletion holds nothing back.
+        if (outcome === 'accepted' || (outcome === 'refused' && entry.action === 'delete'))
+          settled.add(entry);
+        if (outcome === 'accepted') onAccepted(entry);
+        isBehind ||= outcome === 'behind';
+        faults.delete(entry.idempotencyKey);
+      } catch (error) {
+        fault = error;
+        if (!isWorthPassing(entry.idempotencyKey, fault)) break;
+      }
     }
-  }
-  if (fault) throw fault;
+    return { fault, isBehind, hasSent: settled.size > 0, hasMore: [...untried].some(isFree) };
+  };
 }

@@ -1,12 +1,15 @@
 import type { User } from '@runut/domain/account/account';
+import { readPullState, type Progress } from '../database/pull-state';
 import { makeAllDue, requeueInterrupted } from '../database/uploads';
 import type { Network } from '../device/network';
 import { toFailure, type Failure } from '../failure';
 import { waitAfter } from './back-off';
 import { createLane } from './lane';
-import { pullPage, readPullState, sizeOfPage } from './pull';
-import { push } from './push';
-import { uploadNext, type PhotoLink } from './upload';
+import type { Link } from './link';
+import { removeSpentFiles, removeStrayFiles } from './photo-files';
+import { pullPage } from './pull';
+import { createPush } from './push';
+import { createUploader } from './upload';
 
 const PULL_EVERY_MS = 60_000;
 const SAVE_PATIENCE_MS = 4_000;
@@ -19,7 +22,7 @@ export interface SyncStatus {
   /** Why the last try did not get through. */
   failure: Failure | null;
   /** Set during a pull of several pages. */
-  progress: { done: number; total: number } | null;
+  progress: Progress | null;
 }
 
 export const NOT_SYNCED: SyncStatus = {
@@ -42,70 +45,78 @@ interface Listeners {
   onUser(user: User): Promise<void>;
 }
 
-export async function startSync(
-  link: PhotoLink,
-  network: Network,
-  listeners: Listeners,
-): Promise<Sync> {
-  await link.db.write(requeueInterrupted);
-  let status = { ...NOT_SYNCED, lastSyncedAt: (await readPullState(link.db))?.syncedAt ?? null };
-  let failures = 0;
-  let seemsOnline = true;
-  const awaited = new Map<string, () => void>();
+/** For upkeep, which a full disk must not turn into a phone that cannot open or send its work. */
+const ifPossible = (upkeep: Promise<unknown>) => upkeep.catch(() => undefined);
 
-  const report = (change: Partial<SyncStatus>) =>
-    listeners.onStatus((status = { ...status, ...change }));
+export async function startSync(link: Link, network: Network, listeners: Listeners): Promise<Sync> {
+  const { db } = link;
+  const awaited = new Map<string, () => void>();
+  const push = createPush(link, (entry) => awaited.get(entry.idempotencyKey)?.());
+  let failure: Failure | null = null;
+  let failures = 0;
+  let heardAt = 0;
+  let seemsOnline = true;
+
+  async function report(isSyncing: boolean): Promise<void> {
+    const { syncedAt = null, progress = null } = await readPullState(db);
+    listeners.onStatus({ isSyncing, failure, progress, lastSyncedAt: syncedAt });
+  }
 
   // Photo bytes have lanes of their own, so that no record waits behind them.
   const uploadLanes = Array.from({ length: UPLOADS_AT_ONCE }, () =>
-    createLane(() => uploadNext(link)),
+    createLane(createUploader(link)),
   );
   const startUploads = () => uploadLanes.forEach((lane) => void lane.run());
 
-  // One page a run, so that a save during a long first pull is pushed between two pages.
+  /** One page at a time, so that a save during a long first pull is pushed between two pages. */
+  async function exchange(): Promise<{ hasMore?: boolean; fault?: unknown }> {
+    const pushed = await push({ hasBeenAway: Math.abs(Date.now() - heardAt) > 2 * PULL_EVERY_MS });
+    if (pushed.hasSent) startUploads();
+    const page = await pullPage(link);
+    heardAt = Date.now();
+    startUploads();
+    await listeners.onUser(page.user);
+    const mayPushMore = page.hasQueuedWork || pushed.hasMore || (pushed.isBehind && page.hasNews);
+    return { hasMore: page.hasMore || (mayPushMore && !pushed.fault), fault: pushed.fault };
+  }
+
   const recordLane = createLane(async () => {
-    report({ isSyncing: true });
-    try {
-      await push(link, (entry) => {
-        awaited.get(entry.idempotencyKey)?.();
-        if (entry.kind === 'photos') startUploads();
-      });
-      const page = await pullPage(link);
-      await listeners.onUser(page.user);
-      failures = 0;
-      startUploads();
-      if (page.hasMore) {
-        const done = (status.progress?.done ?? 0) + sizeOfPage(page);
-        report({
-          failure: null,
-          progress: { done, total: Math.max(done, page.total ?? status.progress?.total ?? 0) },
-        });
-        return 0;
-      }
-      report({ ...NOT_SYNCED, lastSyncedAt: new Date().toISOString() });
-      return PULL_EVERY_MS;
-    } catch (error) {
-      report({ isSyncing: false, failure: toFailure(error) });
-      return waitAfter((failures += 1));
-    }
+    await report(true);
+    const { hasMore, fault } = await exchange().catch((error: unknown) => ({
+      hasMore: false,
+      fault: error,
+    }));
+    failure = fault ? toFailure(fault) : null;
+    failures = fault ? failures + 1 : 0;
+    if (fault) heardAt = 0;
+    if (hasMore) return 0;
+    await ifPossible(removeSpentFiles(link));
+    await report(false);
+    // Coming back to the front starts the next run.
+    if (!network.isInFront()) return undefined;
+    return fault ? Math.min(waitAfter(failures), PULL_EVERY_MS) : PULL_EVERY_MS;
   });
 
   async function now(): Promise<void> {
-    await link.db.write(makeAllDue).catch(() => undefined);
-    startUploads();
+    heardAt = 0;
+    await ifPossible(db.writeQuietly(makeAllDue));
     await recordLane.run();
   }
 
+  await ifPossible(db.writeQuietly(requeueInterrupted));
+  await ifPossible(removeStrayFiles(link));
   const stopWatching = network.watch((isOnline) => {
     seemsOnline = isOnline;
-    if (isOnline) void now();
+    // Even when it says offline: the report may be wrong, and a failed try tells the user.
+    void now();
   });
 
   return {
     now,
     async awaitAnswer(idempotencyKey) {
       const finished = recordLane.run();
-      if (!seemsOnline) return;
+      if (!seemsOnline && heardAt === 0) return;
+      // A refusal waits for the pull too, which brings its cause or shows that it has none any more.
       let timer: ReturnType<typeof setTimeout> | undefined;
       await new Promise<void>((resolve) => {
         awaited.set(idempotencyKey, resolve);

@@ -48,12 +48,12 @@ export function recordCalls(settings) {
     push,
     read: store.read,
 
-    pull(user, cursor) {
+    pull(user, cursor, limit = settings.pageSize) {
       const scope = `${user.role}/${user.regionCode}`;
       const given = cursor ? JSON.parse(cursor) : { scope, after: 0 };
       const { after, isPaging } = given.scope === scope ? given : { after: 0, isPaging: false };
       const all = store.changedAfter(user, after);
-      const rows = all.slice(0, settings.pageSize);
+      const rows = all.slice(0, limit);
       const hasMore = all.length > rows.length;
       const [changed, deleted] = [{}, {}];
       for (const { kind, record } of rows) {

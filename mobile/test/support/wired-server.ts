@@ -1,0 +1,62 @@
+import { startSession } from '@runut/server/auth/service';
+import { startTestServer } from '@runut/server/test/server';
+import { findActiveLogin } from '@runut/server/users/queries';
+import { createHttpApi } from '../../services/api/http-api';
+import { dropRequest } from './faults';
+
+function createLine() {
+  const line = {
+    isOffline: false,
+    pageSize: 0,
+    /** Every request so far, such as `POST /lots`. */
+    calls: [],
+    planned: [],
+    /** Lets `fault` befall the next request that `matches`. */
+    next: (matches, fault) => void line.planned.push({ matches, fault }),
+    carry(request, response, pass) {
+      const url = new URL(request.url, 'http://line');
+      const call = `${request.method} ${url.pathname}`;
+      line.calls.push(call);
+      if (line.isOffline) return dropRequest(request);
+      if (url.pathname === '/sync' && line.pageSize && !url.searchParams.has('limit')) {
+        url.searchParams.set('limit', String(line.pageSize));
+        request.url = url.pathname + url.search;
+      }
+      const at = line.planned.findIndex(({ matches }) => matches(call));
+      const fault = at >= 0 && line.planned.splice(at, 1)[0].fault;
+      return fault ? fault(request, response, pass) : pass();
+    },
+  };
+  return line;
+}
+
+/** The real server, reached by the app's real HTTP client over lines on which things go wrong. */
+export async function startWiredServer() {
+  const lines = new Map();
+  const server = await startTestServer({
+    wrap: (app) => (request, response) => {
+      const [, name, rest] = /^\/line\/([^/]+)(.*)$/.exec(request.url) ?? [];
+      if (!name) return app(request, response);
+      request.url = rest;
+      return lines.get(name).carry(request, response, () => app(request, response));
+    },
+  });
+  // Tests move the clock by minutes, which would close every idle connection.
+  server.db.pool.options.idleTimeoutMillis = 0;
+
+  // Without the password check, whose slow hash would be most of a test's time.
+  async function signIn({ email }) {
+    const { passwordHash, ...user } = await findActiveLogin(server.db, email);
+    return server.db.transaction((tx) => startSession(tx, user));
+  }
+
+  return {
+    ...server,
+    query: async (text, values = undefined) => (await server.db.pool.query(text, values)).rows,
+    line(name = String(lines.size)) {
+      const url = `${server.url}/line/${name}`;
+      const connect = (tokens) => ({ ...createHttpApi(url, tokens), signIn });
+      return lines.set(name, Object.assign(createLine(), { url, connect })).get(name);
+    },
+  };
+}
