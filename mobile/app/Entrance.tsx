@@ -6,6 +6,7 @@ import { ConsolePointerScreen } from '../component/common/sign-in/ConsolePointer
 import { FirstPasswordScreen } from '../component/common/sign-in/FirstPasswordScreen';
 import { SignInScreen } from '../component/common/sign-in/SignInScreen';
 import { ErrorState } from '../component/ui/feedback/ErrorState';
+import { loadIcons } from '../component/ui/Icon';
 import { Routes } from '../routes/Routes';
 import { toFailure, type Failure } from '../services/failure';
 import { useAppSelector } from '../store/hooks';
@@ -23,7 +24,7 @@ export function Entrance() {
   useEffect(() => {
     if (started) SplashScreen.hide();
     else
-      start().then(
+      Promise.all([start(), loadIcons()]).then(
         () => setStarted({}),
         (error: unknown) => setStarted({ failure: toFailure(error) }),
       );

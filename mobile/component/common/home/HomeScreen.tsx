@@ -12,6 +12,7 @@ import { useRefresh } from '../../ui/useRefresh';
 import { SyncCard } from '../sync-queue/SyncCard';
 import { Greeting } from './Greeting';
 import { HarvestChart } from './HarvestChart';
+import { HoldsAlert } from './HoldsAlert';
 import { mainAction } from './main-action';
 import { ShipmentsCard } from './ShipmentsCard';
 import { Tiles } from './Tiles';
@@ -21,6 +22,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const go = useGo();
   const { role } = useUser();
+  const isOfficer = may(role, 'inspect');
   const summary = useSummaryQuery(useToday());
   const action = summary.data && mainAction(role, summary.data);
   return (
@@ -31,9 +33,10 @@ export function HomeScreen() {
         <Loaded query={summary}>
           {({ counts, shipments, weeks }) => (
             <>
+              {!isOfficer && counts.holds > 0 && <HoldsAlert count={counts.holds} />}
               <Tiles counts={counts} />
               <ShipmentsCard shipments={shipments} />
-              {may(role, 'inspect') && (
+              {isOfficer && (
                 <Row
                   icon="source-branch"
                   title={t('home.trace')}

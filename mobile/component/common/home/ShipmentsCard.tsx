@@ -7,7 +7,6 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useGo } from '../../../routes/useGo';
 import type { Summary } from '../../../services/database/summary';
 import { QC_LOOKS } from '../../ui/Badge';
-import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { TONES } from '../../ui/tones';
@@ -20,8 +19,11 @@ export function ShipmentsCard({ shipments }: Pick<Summary, 'shipments'>) {
   const list = may(useUser().role, 'seeShipments') ? 'Shipments' : 'Deliveries';
   const present = QC_STATUSES.filter((status) => status in shipments);
   return (
-    <Card title={t(`home.${list}`)}>
-      <View className="flex-row flex-wrap gap-2">
+    <View className="gap-2">
+      <Text role="heading" variant="strong">
+        {t(`home.${list}`)}
+      </Text>
+      <View className="flex-row flex-wrap gap-1.5">
         {present.length === 0 && (
           <Text variant="small" color="muted">
             {t(`home.no${list}`)}
@@ -35,9 +37,9 @@ export function ShipmentsCard({ shipments }: Pick<Summary, 'shipments'>) {
               key={qcStatus}
               role="button"
               onPress={() => go.to(list, { qcStatus })}
-              className={`min-w-[30%] grow rounded-2xl px-3 py-2 active:opacity-60 ${ground}`}
+              className={`min-w-12 grow items-center rounded-2xl px-2 py-2 active:opacity-60 ${ground}`}
             >
-              <View className="flex-row items-center gap-1.5">
+              <View className="flex-row items-center gap-1">
                 <Icon name={icon} color={color} size={18} />
                 <Text variant="strong" color={color}>
                   {format.number(shipments[qcStatus] ?? 0)}
@@ -50,6 +52,6 @@ export function ShipmentsCard({ shipments }: Pick<Summary, 'shipments'>) {
           );
         })}
       </View>
-    </Card>
+    </View>
   );
 }

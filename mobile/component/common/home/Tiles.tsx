@@ -5,6 +5,7 @@ import { useUser } from '../../../app/context';
 import { useFormat } from '../../../i18n/useFormat';
 import { useGo, type Destination } from '../../../routes/useGo';
 import type { Counts } from '../../../services/database/summary';
+import { HOLD_ICON } from '../../quarantine/holds/targets';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 
@@ -17,7 +18,7 @@ const TILES: { count: keyof Counts; icon: IconName; who: Permission; opens: Dest
     who: 'useApp',
     opens: ['Lots', { period: 'thisMonth' }],
   },
-  { count: 'holds', icon: 'hand-back-right-outline', who: 'inspect', opens: ['Holds'] },
+  { count: 'holds', icon: HOLD_ICON, who: 'inspect', opens: ['Holds'] },
 ];
 
 export function Tiles({ counts }: { counts: Counts }) {
@@ -25,18 +26,14 @@ export function Tiles({ counts }: { counts: Counts }) {
   const format = useFormat();
   const go = useGo();
   const { role } = useUser();
-  // Officers work with holds every day. Anyone else needs to hear of them only while one stands.
-  const shown = TILES.filter(
-    ({ count, who }) => may(role, who) || (count === 'holds' && counts.holds > 0),
-  );
   return (
     <View className="flex-row flex-wrap gap-3">
-      {shown.map(({ count, icon, opens }) => (
+      {TILES.filter(({ who }) => may(role, who)).map(({ count, icon, opens }) => (
         <Pressable
           key={count}
           role="button"
           onPress={() => go.to(...opens)}
-          className="grow basis-2/5 rounded-3xl border border-line bg-white p-4 active:bg-field"
+          className="grow basis-2/5 rounded-3xl border border-line bg-white px-4 py-3 active:bg-field"
         >
           <View className="flex-row flex-wrap-reverse items-center justify-between">
             <Text variant="headline" maxFontSizeMultiplier={1.3}>
