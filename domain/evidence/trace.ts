@@ -24,7 +24,7 @@ export type TraceStart = z.output<typeof traceStart>;
 export interface TraceMatch extends TraceStart {
   /** The orchard's name, the lot code, the container number or the serial. */
   name: string;
-  /** What tells it from its like: a GACC number, an orchard, a packing house or a container. */
+  /** What tells it from its like: a GACC number, an orchard, a container, or house, port and seal. */
   detail: string;
   /** The harvest date or the planned ship date. */
   date: string | null;

@@ -23,8 +23,8 @@ const STARTS: Record<TraceStart['kind'], (user: User) => Sql> = {
     FROM lots JOIN orchards ON orchards.id = lots.orchard_id
     WHERE lots.deleted_at IS NULL AND ${visibleTo(lots, user)}`,
   shipment: (user) => sql`
-    SELECT 'shipment' AS kind, shipments.id, container_no AS name, ${HOUSE_NAME} AS detail,
-           planned_ship_date AS date
+    SELECT 'shipment' AS kind, shipments.id, container_no AS name,
+           concat_ws(', ', ${HOUSE_NAME}, dest_port, seal_no) AS detail, planned_ship_date AS date
     FROM shipments ${ITS_HOUSE} WHERE shipments.deleted_at IS NULL AND ${visibleTo(shipments, user)}`,
   label: (user) => sql`
     SELECT 'label' AS kind, labels.id, serial AS name, container_no AS detail,

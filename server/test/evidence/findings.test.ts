@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { FINDING_CODES } from '@runut/domain/evidence/finding';
 import { dayInRegion } from '@runut/domain/place/regions';
 import { afterAll, expect, test } from 'vitest';
 import { addLot, addOrchard, addPhoto, addShipment } from '../records';
 import { photoForm, PLACE, sampleJpeg } from '../samples';
 import { startTestServer } from '../server';
 import { addLotWithPhoto, codesOf, findingsOf, load } from './steps';
+import { addSuspectShipment } from './suspect';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -32,6 +34,10 @@ test('an honest shipment of 100 lots raises nothing', async () => {
   const shipment = await addShipment(team, 'submitted', { lots: lots.map((lot) => load(lot, 60)) });
   expect(shipment.lots).toHaveLength(100);
   expect(await findingsOf(officer, shipment)).toEqual([]);
+});
+
+test('no finding hides another, and the gravest come first', async () => {
+  expect(await codesOf(officer, await addSuspectShipment(team))).toEqual(FINDING_CODES);
 });
 
 test.each([

@@ -7,7 +7,7 @@ import type { IconName } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { evidenceLink } from './evidence-link';
 import { PanelRow } from './PanelRow';
-import { useSentence } from './useSentence';
+import { FindingText } from './FindingText';
 
 // A newer server may know further codes.
 const ICONS: Partial<Record<string, IconName>> = {
@@ -32,7 +32,6 @@ const ICONS: Partial<Record<string, IconName>> = {
 export function FindingRow({ finding }: { finding: Finding }) {
   const { t } = useTranslation();
   const go = useGo();
-  const sentence = useSentence();
   const link = evidenceLink(finding, useUser().role);
   const { otherLotId } = finding.evidence;
   return (
@@ -41,7 +40,7 @@ export function FindingRow({ finding }: { finding: Finding }) {
         icon={ICONS[finding.code] ?? 'alert-outline'}
         onPress={link && (() => go.to(...link))}
       >
-        <Text variant="small">{sentence(finding)}</Text>
+        <FindingText finding={finding} />
       </PanelRow>
       {otherLotId && (
         <Pressable

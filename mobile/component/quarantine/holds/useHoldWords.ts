@@ -13,6 +13,6 @@ export function useHoldWords() {
         name: targetKind === 'shipment' ? spacedContainerNo(targetName) : targetName,
       }),
     byline: (name: string | null, at: string) =>
-      `${name || t('holds.erased')}, ${format.dateTime(at)}`,
+      `${name || t('holds.erased')} · ${format.dateTime(at)}`,
   };
 }

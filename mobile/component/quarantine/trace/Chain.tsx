@@ -35,7 +35,7 @@ export function Chain({ trace }: { trace: Trace }) {
             key={orchard.id}
             {...linkTo('orchard', orchard.id)}
             title={orchard.name}
-            lines={[`${orchard.gaccRegNo}, ${format.produce(orchard)}`]}
+            lines={[`${orchard.gaccRegNo} · ${format.produce(orchard)}`]}
           >
             {orchard.onHold && <OnHoldBadge />}
           </ChainLink>
@@ -66,11 +66,10 @@ export function Chain({ trace }: { trace: Trace }) {
             {...linkTo('shipment', shipment.id)}
             title={spacedContainerNo(shipment.containerNo)}
             lines={[
-              shipment.packingHouseName,
+              `${shipment.packingHouseName} · ${format.date(shipment.plannedShipDate)}`,
               t('trace.boundFor', {
                 buyer: shipment.buyerName,
                 port: shipment.destPort,
-                date: format.date(shipment.plannedShipDate),
               }),
             ]}
           >

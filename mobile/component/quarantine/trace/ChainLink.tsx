@@ -12,7 +12,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** One record, tied to the rail on its left. */
+/** One record, tied to the rail on its left. A destination lies past the rail's end, and opens nothing. */
 export function ChainLink({ title, lines, isStart = false, onPress, children }: Props) {
   const frame = `gap-2 rounded-2xl border p-3 ${isStart ? 'border-durian bg-durian-soft' : 'border-line bg-white'}`;
   const content = (
@@ -31,16 +31,13 @@ export function ChainLink({ title, lines, isStart = false, onPress, children }: 
       {children}
     </>
   );
+  if (!onPress) return <View className={frame}>{content}</View>;
   return (
     <View>
       <View className="absolute -left-[26px] top-6 h-0.5 w-[26px] bg-plum" />
-      {onPress ? (
-        <Pressable role="button" onPress={onPress} className={`${frame} active:opacity-60`}>
-          {content}
-        </Pressable>
-      ) : (
-        <View className={frame}>{content}</View>
-      )}
+      <Pressable role="button" onPress={onPress} className={`${frame} active:opacity-60`}>
+        {content}
+      </Pressable>
     </View>
   );
 }

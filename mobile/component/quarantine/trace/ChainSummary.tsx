@@ -36,7 +36,7 @@ export function ChainSummary({ trace }: { trace: Trace }) {
       </View>
       <View className="flex-row px-1">
         {STAGES.map((stage, place) => (
-          <View key={stage} accessible className="shrink grow items-center">
+          <View key={stage} accessible className="min-w-[22%] shrink grow items-center">
             <View className="flex-row items-center self-stretch pb-1">
               <Half isDrawn={place > 0} />
               <View className="h-10 w-10 items-center justify-center rounded-full bg-durian">

@@ -39,7 +39,7 @@ function MatchRow({ match }: { match: TraceMatch }) {
   if (match.kind === 'label') return null;
   const { icon, traceParam } = TARGETS[match.kind];
   const { name, detail } = spelled(match);
-  const lines = [match.date ? `${detail}, ${format.date(match.date)}` : detail];
+  const lines = match.date ? [detail, format.date(match.date)] : [detail];
   return (
     <Row
       icon={icon}
