@@ -3,6 +3,7 @@ import pg from 'pg';
 import { serverPath } from '../paths';
 import { CONNECTION_OPTIONS } from './database';
 
+const LOGIN_REFUSALS = '28';
 const NO_SUCH_DATABASE = '3D000';
 
 const quiet = () => undefined;
@@ -13,7 +14,10 @@ function explainRefusal(error: NodeJS.ErrnoException, client: pg.Client): string
   if (error.code === NO_SUCH_DATABASE) {
     return `${server} has no database "${client.database ?? ''}": create it, or correct DATABASE_URL.`;
   }
-  if (error.code?.startsWith('28') || error.message.startsWith('SASL')) {
+  if (error.message.includes('client password must be')) {
+    return `${server} asks for a password: put it in DATABASE_URL.`;
+  }
+  if (error.code?.startsWith(LOGIN_REFUSALS)) {
     return `${server} refused the login of "${client.user ?? ''}" (${error.message}): check DATABASE_URL.`;
   }
   const cause = error.message || (error.code ?? 'no answer');
