@@ -8,7 +8,7 @@ import { WhyDisabled } from './WhyDisabled';
 
 interface Props {
   label: string;
-  question: { title: string; body: string };
+  question: { title: string; body: string; yes?: string };
   /** Why the record cannot be deleted. */
   obstacle?: string;
   remove(): Promise<void>;
@@ -20,7 +20,7 @@ export function DeleteButton({ label, question, obstacle, remove }: Props) {
   const go = useGo();
   const { confirm } = useFeedback();
   const { run, busy } = useAction(async () => {
-    if (!(await confirm({ ...question, yes: t('common.delete'), isDestructive: true }))) return;
+    if (!(await confirm({ yes: t('common.delete'), ...question, isDestructive: true }))) return;
     await remove();
     go.back();
   });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { useGo } from '../../routes/useGo';
-import { EDIT_CLASH } from '../../services/sync/push';
+import { EDIT_CLASH } from '../../services/sync/send';
 import { useRefusalQuery } from '../../store/refusals';
 import { Button } from './Button';
 import { Notice } from './Notice';

@@ -17,7 +17,11 @@ export function ShipmentHeading({ shipment }: { shipment: Local<Shipment> }) {
         <Text variant="headline" selectable className="shrink">
           {spacedContainerNo(shipment.containerNo)}
         </Text>
-        <View role="status" className="shrink flex-row flex-wrap gap-1.5">
+        <View
+          role="status"
+          aria-label={t('shipments.status')}
+          className="shrink flex-row flex-wrap gap-1.5"
+        >
           <StatusBadges shipment={shipment} />
         </View>
       </View>

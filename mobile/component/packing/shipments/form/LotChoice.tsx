@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useFormat } from '../../../../i18n/useFormat';
 import type { ListedLot } from '../../../../services/database/lots';
 import { WeightBalance } from '../../../orchard/lots/WeightBalance';
+import { NoPhotoBadge } from '../../../orchard/photos/PhotoBadges';
 import { OnHoldBadge } from '../../../quarantine/holds/HoldBadge';
 import { useStandingHolds } from '../../../quarantine/holds/useStandingHolds';
 import { Badge } from '../../../ui/Badge';
@@ -47,9 +48,7 @@ export const LotChoice = memo(function LotChoice({ lot, isChosen, onChange }: Pr
       {(isHeld || photoCount === 0 || awaitedPhotos > 0) && (
         <View className="flex-row flex-wrap gap-1.5">
           {isHeld && <OnHoldBadge />}
-          {photoCount === 0 && (
-            <Badge tone="warn" icon="camera-off-outline" label={t('photos.none')} />
-          )}
+          {photoCount === 0 && <NoPhotoBadge />}
           {awaitedPhotos > 0 && (
             <Badge tone="warn" icon="cellphone-arrow-down" label={t('loading.awaitsPhotos')} />
           )}
