@@ -1,13 +1,17 @@
 import { promisify } from 'node:util';
 import { Problem } from '@runut/domain/problem/problem';
-import express, { type Request, type Response } from 'express';
+import express, { type Request, type RequestHandler, type Response } from 'express';
 import multer from 'multer';
 import { MAX_FILE_BYTES } from '../import/limits';
 import type { ConsolePage, Fields } from './page';
 
 const MAX_FORM_BYTES = 10_000;
 
-const readFields = promisify(express.urlencoded({ limit: MAX_FORM_BYTES, parameterLimit: 20 }));
+const urlEncoded: RequestHandler = express.urlencoded({
+  limit: MAX_FORM_BYTES,
+  parameterLimit: 20,
+});
+const readFields = promisify(urlEncoded);
 
 const UPLOAD_LIMITS = {
   fileSize: MAX_FILE_BYTES,

@@ -8,14 +8,7 @@ import { accountsByEmail, lockAccount } from '../users/directory';
 import { createAccount, setPassword } from '../users/service';
 import { issuePassword, type TemporaryPassword } from '../users/temporary-password';
 import { ACCOUNT_COLUMNS, readAccount } from './account-rows';
-import {
-  inBatches,
-  noteDifferences,
-  SAMPLE_SIZE,
-  uniqueColumn,
-  type ImportKind,
-  type Run,
-} from './kind';
+import { noteDifferences, SAMPLE_SIZE, uniqueColumn, type ImportKind, type Run } from './kind';
 
 const FIELDS = accountFields.keyof().options;
 
@@ -35,7 +28,8 @@ async function save(tx: Queryable, { actorId }: Run, account: Holder & Temporary
 
 async function prepare(holders: Holder[], run: Run) {
   const accounts: (Holder & TemporaryPassword)[] = [];
-  for (const batch of inBatches(holders, HASHES_AT_ONCE)) {
+  while (accounts.length < holders.length) {
+    const batch = holders.slice(accounts.length, accounts.length + HASHES_AT_ONCE);
     const issued = batch.map(async (holder) => ({ ...holder, ...(await issuePassword()) }));
     accounts.push(...(await Promise.all(issued)));
     await run.onProgress(accounts.length);
@@ -43,10 +37,7 @@ async function prepare(holders: Holder[], run: Run) {
   return {
     slips: accounts.map((account) => ({ ...pick(account, FIELDS), password: account.text })),
     async write(tx: Queryable) {
-      for (const batch of inBatches(accounts)) {
-        for (const account of batch) await save(tx, run, account);
-        await run.onProgress(accounts.length);
-      }
+      for (const account of accounts) await save(tx, run, account);
     },
   };
 }

@@ -51,6 +51,10 @@ const IMPORT_PROBLEMS = {
     en: 'This row has more cells than there are headings. Put quotation marks around a value that holds the separator.',
     id: 'Sel di baris ini lebih banyak daripada judul kolom. Beri tanda kutip pada nilai yang memuat tanda pemisah.',
   },
+  mostly_empty: {
+    en: 'Most of this row is empty. Complete it, or delete it if it is a note or a signature.',
+    id: 'Sebagian besar baris ini kosong. Lengkapi, atau hapus jika hanya catatan atau tanda tangan.',
+  },
   not_utf8: {
     en: 'A character here cannot be read, because the file is not UTF-8. Save it as “CSV UTF-8” or XLSX.',
     id: 'Ada karakter yang tidak terbaca karena berkas bukan UTF-8. Simpan sebagai “CSV UTF-8” atau XLSX.',

@@ -1,4 +1,4 @@
-import { pipeline } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse } from 'csv-parse';
 import { FileRefusal } from './causes';
@@ -17,50 +17,54 @@ async function* piecesOf(bytes: Buffer) {
 }
 
 /** The filled rows, up to the one that breaks the format, if any does. */
-async function split(bytes: Buffer, delimiter: string, maxRows: number) {
+async function split(bytes: Buffer, delimiter: string, maxRows: number, fromLine = 1) {
   const rows: Row[] = [];
-  let cellCount = 0;
+  let [number, cellCount] = [0, 0];
   const parser = parse({
     delimiter,
+    from_line: fromLine,
     bom: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     ltrim: delimiter !== '\t',
     relax_quotes: true,
     relax_column_count: true,
-    skip_empty_lines: true,
     ignore_last_delimiters: MAX_CSV_COLUMNS,
     max_record_size: MAX_CSV_ROW_CHARACTERS,
-    on_record(cells, { records, empty_lines }) {
-      if (!cells.every(isBlank)) {
-        rows.push({ number: records + empty_lines, cells });
-        cellCount += cells.length;
-      }
-      if (records > MAX_CSV_ROWS || cellCount > MAX_CELLS) {
-        throw new FileRefusal('too_many_rows', { max: maxRows });
-      }
-      return null;
-    },
+  });
+  parser.on('data', (cells: string[]) => {
+    number += 1;
+    if (!cells.every(isBlank)) {
+      rows.push({ number, cells });
+      cellCount += cells.length;
+    }
+    if (number > MAX_CSV_ROWS || cellCount > MAX_CELLS) {
+      parser.destroy(new FileRefusal('too_many_rows', { max: maxRows }));
+    }
   });
   try {
-    await pipeline(piecesOf(bytes), parser.resume());
+    await pipeline(piecesOf(bytes), parser);
+    await finished(parser);
     return { rows };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    return { rows, brokenAt: parser.info.records + parser.info.empty_lines + 1 };
+    return { rows, brokenAt: parser.info.records + 1 };
   }
 }
 
 /** The file's filled rows. Its separator is the one under which the most headings are known. */
 export async function readCsv(bytes: Buffer, columns: Columns, maxRows: number): Promise<Row[]> {
-  let best = { separator: '', known: 0 };
+  let best = { separator: '', known: 0, rowNumber: 1 };
   for (const separator of SEPARATORS) {
     const top = await split(bytes.subarray(0, PIECE_BYTES), separator, maxRows);
-    const known = findHeader(top.rows, columns)?.known ?? 0;
-    if (known > best.known) best = { separator, known };
+    const header = findHeader(top.rows, columns);
+    if (header && header.known > best.known) best = { separator, ...header };
   }
   if (best.known === 0) return [];
 
-  const { rows, brokenAt } = await split(bytes, best.separator, maxRows);
-  if (brokenAt) throw new FileRefusal('unreadable_csv', { row: String(brokenAt) });
+  // The title is left out, because the parser is far slower on rows unlike its first in length.
+  const { rows, brokenAt } = await split(bytes, best.separator, maxRows, best.rowNumber);
+  const leftOut = best.rowNumber - (findHeader(rows, columns)?.rowNumber ?? 1);
+  if (brokenAt) throw new FileRefusal('unreadable_csv', { row: String(leftOut + brokenAt) });
+  for (const row of rows) row.number += leftOut;
   return rows;
 }

@@ -9,6 +9,7 @@ import {
   claimAbandoned,
   claimPreviewed,
   findImport,
+  HEARTBEAT_MS,
   insertImport,
   markDone,
   markFailed,
@@ -73,7 +74,10 @@ async function run({ db, seal, language }: Importer, attempt: Attempt): Promise<
 function runInBackground(importer: Importer, attempt: Attempt): void {
   const logFault = (error: unknown) =>
     importer.log.error({ importId: attempt.id, stack: describeFault(error) }, 'import failed');
+  const beat = () => void markProgress(importer.db, attempt).catch(logFault);
+  const heartbeat = setInterval(beat, HEARTBEAT_MS);
   run(importer, attempt)
+    .finally(() => clearInterval(heartbeat))
     .catch((error: unknown) => {
       if (!(error instanceof Problem)) logFault(error);
       return markFailed(importer.db, attempt);

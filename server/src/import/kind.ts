@@ -35,13 +35,6 @@ export interface ImportKind {
 
 export const SAMPLE_SIZE = 10;
 
-// Few enough rows that other requests barely wait for a batch.
-const BATCH_SIZE = 500;
-
-export function* inBatches<Item>(items: Item[], size = BATCH_SIZE): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
-
 /** Refuses each row whose value in this column an earlier row had. */
 export function uniqueColumn(field: string, tidy: (text: string) => string) {
   const firstRows = new Map<string, number>();

@@ -42,3 +42,6 @@ export async function insertOrchards(tx: Queryable, orchards: ImportedOrchard[])
   const clashed = orchards.filter(({ id }) => !done.has(id));
   if (clashed.length > 0) await insertOrchards(tx, clashed);
 }
+
+/** Until this runs, PostgreSQL goes on using plans that it made for a much smaller table. */
+export const refreshStatistics = (tx: Queryable) => tx.run(sql`ANALYZE (SKIP_LOCKED) orchards`);

@@ -1,5 +1,6 @@
 import { readCoordinate, readCoordinatePair } from '@runut/domain/input/coordinates';
 import { readDecimal, typed, writeDecimal } from '@runut/domain/input/numbers';
+import { tidyCode } from '@runut/domain/input/text';
 import { COMMODITIES, COMMODITY_NAMES } from '@runut/domain/orchard/commodity';
 import { orchardFields, settleOrchard } from '@runut/domain/orchard/orchard';
 import { latitude, longitude } from '@runut/domain/place/location';
@@ -9,29 +10,38 @@ import { lookUp } from './columns';
 import { commodityList } from './orchard-columns';
 import type { RowReader } from './row-reader';
 
-const orchardRow = orchardFields.omit({ accuracyM: true, locationSource: true }).extend({
+const orchardRow = orchardFields.extend({
   areaHa: typed(readDecimal, orchardFields.shape.areaHa),
   lat: typed((text) => readCoordinate(text, 'lat'), latitude),
   lng: typed((text) => readCoordinate(text, 'lng'), longitude),
 });
 
-export const ORCHARD_FIELDS = orchardRow.keyof().options;
+export const ORCHARD_FIELDS = orchardRow
+  .omit({ accuracyM: true, locationSource: true })
+  .keyof().options;
 
 const commodityNamed = lookUp(COMMODITIES, (commodity) => [
   ...Object.values(COMMODITY_NAMES[commodity]),
   ...(commodity === 'other' ? ['lain', 'lain-lain'] : []),
 ]);
 
+const EXPONENT = /^\d([.,]\d+)?E\+?\d\d$/i;
+const FORMATTED_NUMBER = /^(\d{1,3}(?:[., ]\d{3}){5,}|\d{16,}(?=[.,]))(?:[.,]0{1,2})?$/;
+
 /**
  * A spreadsheet keeps 15 digits of a number and writes zeros, or an exponent, for the rest. No NIK
- * ends in 0000; one that ends in a single 0 can be trusted only if its cell was text.
+ * ends in 0000, and one that ends in a single 0 can be trusted only if it was never a number.
  */
-function isRounded(row: RowReader, field: string): boolean {
-  const text = row.text(field);
-  const digits = text.replace(/[.,]0{1,2}$/, '').replace(/[., ]/g, '');
-  const zeroed = typeof row.cell(field) === 'number' ? /^\d{15}(0|\d{2,})$/ : /^\d{12,}0000$/;
-  const isPastExact = typeof row.cell(field) === 'number' && Number(text) > Number.MAX_SAFE_INTEGER;
-  return /^\d([.,]\d+)?E\+?\d\d$/i.test(text) || zeroed.test(digits) || isPastExact;
+function longCodeOf(row: RowReader, field: string): string {
+  const text = tidyCode(row.text(field));
+  const formatted = FORMATTED_NUMBER.exec(text)?.[1];
+  const code = formatted?.replace(/\D/g, '') ?? text;
+  const wasNumber = formatted !== undefined || typeof row.cell(field) === 'number';
+  const isRounded = wasNumber
+    ? code.length > 15 && (code.endsWith('0') || !Number.isSafeInteger(Number(code)))
+    : /^\d{12,}0000$/.test(code);
+  if (isRounded || EXPONENT.test(code)) row.refuse(field, { code: 'rounded_id' });
+  return code;
 }
 
 /** A number cell is never ambiguous. Typed text may carry its unit. */
@@ -63,14 +73,17 @@ export function readOrchard(row: RowReader, language: ConsoleLanguage) {
       params: { options: commodityList(language) },
     });
   }
-  for (const field of ['ownerIdNo', 'gaccRegNo']) {
-    if (isRounded(row, field)) row.refuse(field, { code: 'rounded_id' });
-  }
   const parsed = row.parse(orchardRow, {
-    ...Object.fromEntries(ORCHARD_FIELDS.map((field) => [field, row.text(field)])),
-    ...pointOf(row),
+    name: row.text('name'),
+    ownerName: row.text('ownerName'),
+    commodityOther: row.text('commodityOther'),
     commodity,
     areaHa: areaOf(row),
+    gaccRegNo: longCodeOf(row, 'gaccRegNo'),
+    ownerIdNo: longCodeOf(row, 'ownerIdNo'),
+    accuracyM: null,
+    locationSource: 'manual',
+    ...pointOf(row),
   });
   if (!parsed) return undefined;
 

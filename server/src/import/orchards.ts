@@ -11,7 +11,6 @@ import type { Queryable } from '../database/database';
 import { pick } from '../records/pick';
 import { accountsByEmail } from '../users/directory';
 import {
-  inBatches,
   noteDifferences,
   SAMPLE_SIZE,
   uniqueColumn,
@@ -24,6 +23,7 @@ import {
   holdOwners,
   insertOrchards,
   orchardsByGacc,
+  refreshStatistics,
   type ImportedOrchard,
 } from './orchard-queries';
 import { ORCHARD_FIELDS, readOrchard } from './orchard-rows';
@@ -31,10 +31,11 @@ import type { RowReader } from './row-reader';
 
 const AUDITED = orchardFields.keyof().options;
 
-async function write(tx: Queryable, orchards: ImportedOrchard[], run: Run): Promise<void> {
+async function write(tx: Queryable, batches: string[], run: Run): Promise<void> {
   const audit = { actorId: run.actorId, action: 'import', table: 'orchards' };
   let rowsDone = 0;
-  for (const batch of inBatches(orchards)) {
+  for (const json of batches) {
+    const batch = JSON.parse(json) as ImportedOrchard[];
     if (!(await holdOwners(tx, batch))) throw new Problem('stale_version');
     await insertOrchards(tx, batch);
     const records = batch.map((orchard) => ({
@@ -44,6 +45,7 @@ async function write(tx: Queryable, orchards: ImportedOrchard[], run: Run): Prom
     await recordAuditOfMany(tx, audit, records);
     await run.onProgress((rowsDone += batch.length));
   }
+  if (batches.length > 1) await refreshStatistics(tx);
 }
 
 /** Each row's operator. A row that names anyone else is refused. */
@@ -74,9 +76,10 @@ export const orchardImport: ImportKind = {
   maxRows: 20_000,
   async plan(db, batches, language) {
     const assertUnique = uniqueColumn('gaccRegNo', tidyCode);
-    const added: ImportedOrchard[] = [];
+    // Kept as JSON, in which 20,000 orchards take a fraction of the memory.
+    const toWrite: string[] = [];
     const sample: Plan['sample'] = [];
-    let existing = 0;
+    let [added, existing] = [0, 0];
     for (const rows of batches) {
       const operators = await operatorsOf(db, rows);
       const read = rows.flatMap((row, place) => {
@@ -87,6 +90,7 @@ export const orchardImport: ImportKind = {
       const numbers = read.map(({ orchard }) => orchard.gaccRegNo);
       const known = await orchardsByGacc(db, numbers);
 
+      const fresh: ImportedOrchard[] = [];
       for (const { row, orchard, operator } of read) {
         const kept = known.get(orchard.gaccRegNo);
         if (kept?.ownerUserId === operator.id) {
@@ -96,17 +100,19 @@ export const orchardImport: ImportKind = {
           row.refuse('gaccRegNo', { code: 'duplicate_gacc' });
         } else {
           const { id: ownerUserId, regionCode } = operator;
-          added.push({ ...orchard, id: randomUUID(), ownerUserId, regionCode });
+          fresh.push({ id: randomUUID(), ownerUserId, regionCode, ...orchard });
           if (sample.length < SAMPLE_SIZE) sample.push(sampleOf(orchard, operator, language));
         }
       }
+      added += fresh.length;
+      if (fresh.length > 0) toWrite.push(JSON.stringify(fresh));
     }
     return {
-      added: added.length,
+      added,
       existing,
       renewable: 0,
       sample,
-      prepare: (run) => Promise.resolve({ slips: [], write: (tx) => write(tx, added, run) }),
+      prepare: (run) => Promise.resolve({ slips: [], write: (tx) => write(tx, toWrite, run) }),
     };
   },
 };

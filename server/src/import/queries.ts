@@ -3,7 +3,8 @@ import type { Queryable } from '../database/database';
 import type { KindName } from './kind';
 
 const IS_EXPIRED = sql`touched_at < now() - interval '1 hour'`;
-// A run reports every few rows, so one that is silent this long has lost its process.
+export const HEARTBEAT_MS = 4000;
+// A run that misses this many heartbeats has lost its process.
 const IS_ABANDONED = sql`state = 'running' AND touched_at < now() - interval '20 seconds'`;
 
 /** An import as one signed-in browser reaches it. */
@@ -80,8 +81,8 @@ const updateAttempt = (db: Queryable, { id, number }: Attempt, changes: Sql) =>
     UPDATE imports SET ${changes}, touched_at = clock_timestamp()
     WHERE id = ${id} AND attempt = ${number} AND state = 'running' RETURNING 1`);
 
-export const markProgress = (db: Queryable, attempt: Attempt, rowsDone: number) =>
-  updateAttempt(db, attempt, sql`rows_done = ${rowsDone}`);
+export const markProgress = (db: Queryable, attempt: Attempt, rowsDone?: number) =>
+  updateAttempt(db, attempt, sql`rows_done = coalesce(${rowsDone}, rows_done)`);
 
 export const markFailed = (db: Queryable, attempt: Attempt, sealedReport?: Buffer) =>
   updateAttempt(

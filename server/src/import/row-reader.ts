@@ -27,6 +27,7 @@ export interface RowReader {
   parse<Value>(schema: z.ZodType<Value>, input: object): Value | undefined;
 }
 
+const WHOLE_ROW = '';
 const SHOWN_CHARACTERS = 80;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL)!)$/;
 
@@ -49,7 +50,7 @@ function damageTo(cell: Cell): ImportCause | undefined {
 }
 
 export function readRow(
-  { header: { headings }, isCsv }: Table,
+  { header: { headings, known }, isCsv }: Table,
   { number, cells }: Row,
   tell: (kind: 'problems' | 'notes', remark: Remark) => void,
 ): RowReader {
@@ -61,16 +62,22 @@ export function readRow(
   function remark(field: string, cause: ImportCause): Remark {
     const heading = headings[placeOf(field)];
     const column = heading ? `${letterOf(placeOf(field))} · ${heading.text}` : '';
-    return { row: number, column, value: text(field).slice(0, SHOWN_CHARACTERS), cause };
+    const value = field === WHOLE_ROW ? cells.map(textOf).filter(Boolean).join(' | ') : text(field);
+    return { row: number, column, value: value.slice(0, SHOWN_CHARACTERS), cause };
   }
 
   function refuse(field: string, cause: ImportCause): void {
-    if (refused.includes(field)) return;
+    if (refused.includes(field) || refused.includes(WHOLE_ROW)) return;
     refused.push(field);
     tell('problems', remark(field, cause));
   }
 
-  if (isCsv && !cells.slice(headings.length).every(isBlank)) refuse('', { code: 'extra_cells' });
+  if (isCsv && !cells.slice(headings.length).every(isBlank)) {
+    refuse(WHOLE_ROW, { code: 'extra_cells' });
+  }
+  if (cells.filter((each) => !isBlank(each)).length <= known / 3) {
+    refuse(WHOLE_ROW, { code: 'mostly_empty' });
+  }
   for (const [place, { field }] of headings.entries()) {
     const damage = field && damageTo(cells[place] ?? null);
     if (damage) refuse(field, damage);

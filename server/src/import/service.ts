@@ -1,7 +1,7 @@
 import type { ConsoleLanguage } from '../console/language';
 import type { Queryable } from '../database/database';
 import { accountImport } from './accounts';
-import { inBatches, type ImportKind, type KindName, type Plan } from './kind';
+import type { ImportKind, KindName, Plan } from './kind';
 import { orchardImport } from './orchards';
 import { readRow, type Remark } from './row-reader';
 import { readTable } from './table';
@@ -11,6 +11,8 @@ export const KINDS: Record<KindName, ImportKind> = {
   orchards: orchardImport,
 };
 
+// Few enough rows that other requests barely wait for a batch.
+const BATCH_SIZE = 200;
 const MAX_LISTED_REMARKS = 2000;
 
 interface Remarks {
@@ -35,6 +37,7 @@ export async function planImport(
   language: ConsoleLanguage,
 ): Promise<{ report: Report; prepare?: Plan['prepare'] }> {
   const table = await readTable(bytes, KINDS[kind], language);
+  const rows = table.rows.length;
   const remarks: Pick<Report, 'problems' | 'notes'> = {
     problems: { count: 0, listed: [] },
     notes: { count: 0, listed: [] },
@@ -44,7 +47,10 @@ export async function planImport(
     if (remarks[list].count <= MAX_LISTED_REMARKS) remarks[list].listed.push(remark);
   }
   function* batches() {
-    for (const rows of inBatches(table.rows)) yield rows.map((row) => readRow(table, row, tell));
+    // Taken out of the table, so that each batch's memory is free once it has been read.
+    while (table.rows.length > 0) {
+      yield table.rows.splice(0, BATCH_SIZE).map((row) => readRow(table, row, tell));
+    }
   }
 
   const { prepare, ...plan } = await KINDS[kind].plan(db, batches(), language);
@@ -54,7 +60,7 @@ export async function planImport(
   const ignoredColumns = table.header.headings.flatMap(({ text, field }) =>
     text && !field ? text : [],
   );
-  const report = { ...plan, ...remarks, rows: table.rows.length, ignoredColumns };
+  const report = { ...plan, ...remarks, rows, ignoredColumns };
   return report.problems.count > 0 ? { report } : { report, prepare };
 }
 

@@ -1,6 +1,8 @@
+import { once } from 'node:events';
 import { Readable } from 'node:stream';
-import readXlsxFile from 'read-excel-file/node';
+import { Worker } from 'node:worker_threads';
 import { Parse, type Entry } from 'unzipper-esm';
+import { serverPath } from '../paths';
 import { FileRefusal } from './causes';
 import { isBlank, type Cell, type Row } from './columns';
 import { MAX_CELLS, MAX_UNPACKED_BYTES } from './limits';
@@ -66,13 +68,23 @@ const assertModest = (bytes: Buffer) =>
     Readable.from(bytes).pipe(archive);
   });
 
+async function parseInThread(bytes: Buffer) {
+  const worker = new Worker(serverPath('workers/read-workbook.js'), {
+    workerData: bytes,
+    execArgv: [],
+    resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 200 },
+  });
+  const [message] = await Promise.all([once(worker, 'message'), once(worker, 'exit')]);
+  return message[0] as { sheet: string; data: Cell[][] }[];
+}
+
 /** Every sheet's filled rows. */
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
     await assertModest(bytes);
-    return (await readXlsxFile(bytes)).map(({ sheet, data }) => ({
+    return (await parseInThread(bytes)).map(({ sheet, data }) => ({
       name: sheet,
-      rows: (data as Cell[][]).flatMap((cells, index) =>
+      rows: data.flatMap((cells, index) =>
         cells.every(isBlank) ? [] : { number: index + 1, cells },
       ),
     }));

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { readSheet } from 'read-excel-file/node';
 import sql from 'sql-template-tag';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { createApp } from '../../src/app';
 import { openContext } from '../../src/context';
 import { clearExpired } from '../../src/housekeeping';
@@ -152,8 +152,12 @@ test('another server takes over a run that has gone silent, and the first cannot
   await admin.post(`${path}/start`);
   await gate.untilWaiting(1);
   expect((await adminElsewhere.get(path)).text).toContain('1 of 1 rows');
-  await server.db.run(sql`UPDATE imports SET touched_at = now() - interval '1 minute'`);
-  await adminElsewhere.get(path);
+  // Tried again if a heartbeat of the first run comes in between.
+  await vi.waitUntil(async () => {
+    await server.db.run(sql`UPDATE imports SET touched_at = now() - interval '1 minute'`);
+    await adminElsewhere.get(path);
+    return server.db.exists(sql`SELECT FROM imports WHERE state = 'running' AND attempt = 2`);
+  }, 60_000);
   await gate.untilWaiting(2);
   await gate.open();
 

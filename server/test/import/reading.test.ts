@@ -30,6 +30,11 @@ const OFFICE = [
 ].join('\r\n');
 
 test.each([
+  [
+    'an ID number with a decimal point',
+    csvOf([HEADINGS, row({ ownerIdNo: '7208015507800001.0' })]),
+  ],
+  ['an ID number in thousands', csvOf([HEADINGS, row({ ownerIdNo: '7.208.015.507.800.001' })])],
   ['a clean CSV', csvOf([HEADINGS, row()])],
   ['an office’s CSV', `\ufeff${OFFICE}`],
   ['Excel’s Unicode text', Buffer.from(`\ufeff${csvOf([HEADINGS, row()], '\t')}`, 'utf16le')],
@@ -106,6 +111,19 @@ test.each([
     cause.code,
   ]);
   expect(found).toEqual([[5, letter, code]]);
+});
+
+test('rows are numbered as the spreadsheet shows them, below a title of several lines', async () => {
+  const title = [['"Daftar\r\nkebun\r\n2026"'], [], ['Parigi Moutong']];
+  const { problems } = await read(csvOf([...title, HEADINGS, row({ name: '' })]));
+  expect(problems.listed).toMatchObject([{ row: 5, column: 'A · Orchard name' }]);
+});
+
+test('a note under the table is one problem, not one for each column', async () => {
+  const { problems } = await read(csvOf([HEADINGS, row(), [], ['Sumber: Dinas Pertanian']]));
+  expect(problems.listed).toEqual([
+    { row: 4, column: '', value: 'Sumber: Dinas Pertanian', cause: { code: 'mostly_empty' } },
+  ]);
 });
 
 /** A workbook whose parts all claim to unpack to a few bytes. */

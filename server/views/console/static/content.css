@@ -128,6 +128,8 @@
   gap: 12px;
 }
 .tiles .card {
+  display: grid;
+  align-content: space-between;
   padding: 16px 20px;
 }
 .tiles dt {
@@ -142,9 +144,10 @@ table {
   width: 100%;
   border-collapse: collapse;
 }
-caption {
+.flush h2 {
+  position: sticky;
+  left: 0;
   padding: 18px 20px 12px;
-  text-align: left;
 }
 th,
 td {
@@ -167,6 +170,12 @@ tbody tr {
 }
 .people td {
   padding-block: 6px;
+}
+.people td + td {
+  white-space: nowrap;
+}
+.people :is(th, td):not(:first-child) {
+  padding-left: 0;
 }
 .sample :is(th, td) {
   padding-right: 0;
@@ -284,6 +293,9 @@ tbody tr {
   }
   .people td + td {
     font-size: 0.8125rem;
+  }
+  .people td:last-child {
+    margin-left: auto;
   }
   [data-label]::before {
     content: attr(data-label) ' ';

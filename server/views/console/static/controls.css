@@ -199,3 +199,18 @@ progress::-webkit-progress-value {
 progress::-moz-progress-bar {
   background: var(--plum);
 }
+
+@media screen and (width < 500px) {
+  .buttons .button {
+    flex-grow: 1;
+  }
+  .filters .field:has([type='search']) {
+    flex-basis: 100%;
+  }
+  .filters .button {
+    flex-grow: 1;
+  }
+  .filters:has([type='date']) .button {
+    margin-top: 0;
+  }
+}

@@ -31,8 +31,7 @@ h1 {
   letter-spacing: -0.01em;
 }
 h2,
-h3,
-caption {
+h3 {
   font-size: 1.125rem;
   font-weight: 700;
 }
