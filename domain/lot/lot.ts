@@ -29,7 +29,13 @@ export const lotFields = z.object({
   notes: paragraph(2000).optional(),
 });
 
-export const lotCreate = lotFields.extend({ id: recordId.optional() });
+export const MAX_PROPOSED_SEQUENCE = 999;
+
+export const lotCreate = lotFields.extend({
+  id: recordId.optional(),
+  /** The number that a lot had before a restore. It is given only if no later one has been. */
+  sequence: z.int().min(1).max(MAX_PROPOSED_SEQUENCE).optional(),
+});
 export const lotPatch = lotFields.partial().extend({ version: seenVersion });
 
 export type LotFields = z.output<typeof lotFields>;

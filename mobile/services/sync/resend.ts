@@ -1,5 +1,6 @@
 import type { Role } from '@runut/domain/account/account';
 import { may } from '@runut/domain/account/permissions';
+import { MAX_PROPOSED_SEQUENCE } from '@runut/domain/lot/lot';
 import { sequenceOf } from '@runut/domain/lot/lot-code';
 import type { EditableKind } from '../api/api';
 import type { Reader, Transaction } from '../database/database';
@@ -38,7 +39,9 @@ export function lostEdit(kind: EditableKind, mine: Fields, server: Fields): Step
 /** The proposals that give an orchard and its lots their old codes back. */
 const oldCodeOf = (kind: EditableKind, { shortId, lotCode }: Fields) => ({
   ...(kind === 'orchards' && { shortId }),
-  ...(kind === 'lots' && { sequence: sequenceOf(String(lotCode)) }),
+  ...(kind === 'lots' && {
+    sequence: Math.min(sequenceOf(String(lotCode)), MAX_PROPOSED_SEQUENCE),
+  }),
 });
 
 const lostCreate = (kind: EditableKind, mine: Fields): Step => ({

@@ -1,5 +1,5 @@
 import type { User } from '@runut/domain/account/account';
-import { lotFields, type Lot } from '@runut/domain/lot/lot';
+import { lotFields, type Lot, type LotCreate } from '@runut/domain/lot/lot';
 import type { Orchard } from '@runut/domain/orchard/orchard';
 import { CLAIMING_STATUSES } from '@runut/domain/shipment/qc';
 import sql from 'sql-template-tag';
@@ -36,15 +36,20 @@ export const lots: Resource<Lot> = {
 };
 
 /** Takes an orchard's next number for a day, and keeps the orchard from changing meanwhile. */
-export const takeSequence = (tx: Queryable, user: User, orchardId: string, harvestDate: string) =>
+export const takeSequence = (
+  tx: Queryable,
+  user: User,
+  { orchardId, harvestDate, sequence = 1 }: LotCreate,
+) =>
   tx.first<Pick<Orchard, 'commodity' | 'regionCode' | 'shortId'> & { sequence: number }>(sql`
     WITH orchard AS (
       SELECT id, commodity, region_code, short_id FROM orchards
       WHERE id = ${orchardId} AND deleted_at IS NULL AND ${visibleTo(orchards, user)} FOR SHARE
     ), taken AS (
-      INSERT INTO lot_sequences (orchard_id, harvest_date) SELECT id, ${harvestDate} FROM orchard
+      INSERT INTO lot_sequences (orchard_id, harvest_date, last_sequence)
+      SELECT id, ${harvestDate}, ${sequence} FROM orchard
       ON CONFLICT (orchard_id, harvest_date)
-        DO UPDATE SET last_sequence = lot_sequences.last_sequence + 1
+        DO UPDATE SET last_sequence = greatest(lot_sequences.last_sequence + 1, excluded.last_sequence)
       RETURNING last_sequence
     )
     SELECT commodity, region_code AS "regionCode", short_id AS "shortId", last_sequence AS sequence

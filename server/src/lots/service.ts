@@ -15,11 +15,11 @@ import { deletePhotosOfLot } from '../photos/queries';
 import { softDelete } from '../records/resource';
 import { insertLot, isInShipment, lots, takeSequence, updateLot } from './queries';
 
-async function nextCode(tx: Queryable, user: User, { orchardId, harvestDate }: LotFields) {
-  const orchard = await takeSequence(tx, user, orchardId, harvestDate);
+async function nextCode(tx: Queryable, user: User, lot: LotCreate) {
+  const orchard = await takeSequence(tx, user, lot);
   if (!orchard) throw Problem.at('orchardId', 'not_found');
   return {
-    lotCode: lotCode(orchard, harvestDate, orchard.sequence),
+    lotCode: lotCode(orchard, lot.harvestDate, orchard.sequence),
     regionCode: orchard.regionCode,
   };
 }
