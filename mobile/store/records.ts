@@ -1,9 +1,10 @@
 import type { FeedKind } from '@runut/domain/sync/feed';
 import { listPhotos } from '../services/database/photos';
 import { findRecord } from '../services/database/records';
+import { readClash } from '../services/records/clash';
 import { photoUri } from '../services/records/photo-source';
-import { countUnsent } from '../services/sync/queue';
-import { fromPhone, fromServer, localQueries, serverQueries } from './queries';
+import { countUnsent, listQueue } from '../services/sync/queue';
+import { fromPhone, fromServer, localQueries, pagedFromPhone, serverQueries } from './queries';
 
 const byId = <Kind extends FeedKind>(kind: Kind) =>
   fromPhone(({ db }, id: string) => findRecord(db, kind, id));
@@ -15,6 +16,8 @@ export const {
   useShipmentQuery,
   usePhotosQuery,
   useUnsentQuery,
+  useQueueInfiniteQuery,
+  useClashQuery,
 } = localQueries.injectEndpoints({
   endpoints: (build) => ({
     orchard: build.query(byId('orchards')),
@@ -23,6 +26,10 @@ export const {
     shipment: build.query(byId('shipments')),
     photos: build.query(fromPhone(({ db }, lotId: string) => listPhotos(db, lotId))),
     unsent: build.query(fromPhone(({ db }) => countUnsent(db))),
+    queue: build.infiniteQuery(
+      pagedFromPhone(({ db }, _all: undefined, page) => listQueue(db, page)),
+    ),
+    clash: build.query(fromPhone(({ db }, seq: number) => readClash(db, seq))),
   }),
 });
 
