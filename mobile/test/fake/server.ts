@@ -1,5 +1,6 @@
 import { Problem } from '@runut/domain/problem/problem';
 import { ApiError, unreachable } from '../../services/api/api-error';
+import { evidenceCalls } from '../../services/api/evidence-api';
 import { createAccounts } from './accounts';
 import { recordCalls } from './records';
 
@@ -43,7 +44,11 @@ export function createFakeServer() {
         answer(keeper, name, args).then(overTheWire, (error) => {
           throw error instanceof Problem ? new ApiError(overTheWire(error), error.status) : error;
         });
-    return Object.fromEntries(Object.keys(all).map((name) => [name, call(name)]));
+    return {
+      // Findings, holds, traces and documents are not imitated, and are always out of reach.
+      ...evidenceCalls(() => Promise.reject(unreachable())),
+      ...Object.fromEntries(Object.keys(all).map((name) => [name, call(name)])),
+    };
   }
 
   return server;

@@ -36,9 +36,9 @@ export function writesTo({ live, read, get, update }) {
     return orchard;
   }
 
-  function withNextCode(lot) {
+  function withNextCode({ sequence = 1, ...lot }) {
     const day = lot.orchardId + lot.harvestDate;
-    sequences.set(day, (sequences.get(day) ?? 0) + 1);
+    sequences.set(day, Math.max((sequences.get(day) ?? 0) + 1, sequence));
     return { ...lot, lotCode: lotCode(get(lot.orchardId), lot.harvestDate, sequences.get(day)) };
   }
 

@@ -1,4 +1,4 @@
-import { vi } from 'vitest';
+import { expect, vi } from 'vitest';
 import { createPhone } from '../support/phone';
 import { expectNothingLost, expectSameAsServer, expectSoundHistory } from './checks';
 import { diceFor } from './dice';
@@ -120,6 +120,13 @@ async function healAndCheck(world) {
   await world.ledger.allAnswered();
   await expectNothingLost(world);
   await expectSoundHistory(world);
+  // A needless full pull would cost an officer a whole region's records.
+  const startedOver = world.phones.filter(({ server }) => server.hasStartedOver);
+  if (!world.wasRestored && !world.hadAccessChanged)
+    expect(
+      startedOver.map(({ name }) => name),
+      'pulled it all again',
+    ).toEqual([]);
 
   // Whatever has failed, the user can clear it, and is then left with just what the server has.
   for (let round = 0, isClear = false; !isClear && round < 10; round += 1) {

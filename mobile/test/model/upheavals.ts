@@ -9,6 +9,7 @@ export const setAccess = ({ server }, { id, role, regionCode }) =>
   ]);
 
 function changeAccess(turn) {
+  turn.world.hadAccessChanged = true;
   const change = turn.dice.oneOf([{}, {}, { regionCode: 'BA' }, { role: 'officer' }]);
   return setAccess(turn, { ...turn.phone.account.user, ...change });
 }
@@ -38,6 +39,9 @@ async function backUpOrRestore(turn) {
   ledger.waive(isSpent);
   await (dice.oneIn(2) ? world.backup.restoreDump() : world.backup.restoreDisk());
   world.wasRestored = true;
+  world.valuesInBackup = (await readAudit(server)).flatMap(({ changes }) =>
+    Object.values(changes).flat(),
+  );
   phones.forEach((phone, at) => (phone.server.isOffline = signals[at]));
 }
 

@@ -37,7 +37,10 @@ const sharedGacc = ({ dice }) => `SHARED-${dice.below(3)}`;
 /** One of the phone's records. They are put in the order of making, since their ids are random. */
 async function pick({ dice, ledger, phone }, kind, isFit = () => true) {
   const records = (await phone.all(kind)).filter(isFit);
-  return dice.oneOf(records.sort((a, b) => ledger.ageOf(a.id) - ledger.ageOf(b.id)));
+  // Faults hide where several writes meet on one record.
+  const lastId = ledger.claims.findLast((claim) => claim.kind === kind)?.id;
+  const last = !dice.oneIn(3) && records.find(({ id }) => id === lastId);
+  return last || dice.oneOf(records.sort((a, b) => ledger.ageOf(a.id) - ledger.ageOf(b.id)));
 }
 
 async function someLoad(turn) {

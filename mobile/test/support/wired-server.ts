@@ -2,14 +2,17 @@ import { startSession } from '@runut/server/auth/service';
 import { startTestServer } from '@runut/server/test/server';
 import { findActiveLogin } from '@runut/server/users/queries';
 import { createHttpApi } from '../../services/api/http-api';
-import { dropRequest } from './faults';
+import { dropRequest, isPull } from './faults';
 
 function createLine() {
+  let hasSentCursor = false;
   const line = {
     isOffline: false,
     pageSize: 0,
     /** Every request so far, such as `POST /lots`. */
     calls: [],
+    /** The phone has pulled without a cursor after pulling with one. */
+    hasStartedOver: false,
     planned: [],
     /** Lets `fault` befall the next request that `matches`. */
     next: (matches, fault) => void line.planned.push({ matches, fault }),
@@ -17,8 +20,10 @@ function createLine() {
       const url = new URL(request.url, 'http://line');
       const call = `${request.method} ${url.pathname}`;
       line.calls.push(call);
+      if (url.searchParams.has('cursor')) hasSentCursor = true;
+      else if (isPull(call) && hasSentCursor) line.hasStartedOver = true;
       if (line.isOffline) return dropRequest(request);
-      if (url.pathname === '/sync' && line.pageSize && !url.searchParams.has('limit')) {
+      if (isPull(call) && line.pageSize && !url.searchParams.has('limit')) {
         url.searchParams.set('limit', String(line.pageSize));
         request.url = url.pathname + url.search;
       }
