@@ -1,9 +1,7 @@
 import type { Printer } from '@runut/mobile/services/device/printer';
 import { readConditions } from '../conditions';
 
-const FRAME_ID = 'print-job';
-
-/** Takes the same HTML as expo-print. The dev server makes the PDF, and the browser prints it. */
+/** Takes the same HTML as expo-print. The dev server makes the PDF, and a new tab shows it for printing. */
 export const browserPrinter: Printer = {
   async toPdf(job) {
     const response = await fetch(`${readConditions().serverUrl}/dev/pdf`, {
@@ -15,14 +13,7 @@ export const browserPrinter: Printer = {
     return URL.createObjectURL(await response.blob());
   },
   print(pdfUri) {
-    document.getElementById(FRAME_ID)?.remove();
-    const frame = Object.assign(document.createElement('iframe'), {
-      id: FRAME_ID,
-      src: pdfUri,
-      hidden: true,
-    });
-    frame.onload = () => frame.contentWindow?.print();
-    document.body.append(frame);
+    window.open(pdfUri);
     return Promise.resolve();
   },
 };

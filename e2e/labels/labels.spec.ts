@@ -23,6 +23,18 @@ async function shared(phone, button, only = undefined) {
   };
 }
 
+/** The PDF that Print hands to the print dialog, which in a browser is a new tab. */
+async function printed(phone) {
+  await phone.page.evaluate(() => {
+    window.opened = new Promise((resolve) => (window.open = resolve));
+  });
+  await phone.tap('Print');
+  const bytes = await phone.page.evaluate(async () => [
+    ...new Uint8Array(await (await fetch(await window.opened)).arrayBuffer()),
+  ]);
+  return readPdf(Buffer.from(bytes));
+}
+
 async function expectDisabled(phone) {
   await expect(phone.button('Export PDF')).toBeDisabled();
   await expect(phone.button('Print')).toBeDisabled();
@@ -85,11 +97,7 @@ test('labels wait for a pass, reprint offline after a jam, and stop under a hold
   await phone.tap('Print');
   await expect(phone.page.getByRole('alert')).toContainText('40');
   await phone.fill({ 'To box': '40' });
-  await phone.tap('Print');
-  const bytes = await phone.page
-    .locator('#print-job')
-    .evaluate(async ({ src }) => [...new Uint8Array(await (await fetch(src)).arrayBuffer())]);
-  const reprint = await readPdf(Buffer.from(bytes));
+  const reprint = await printed(phone);
   expect(reprint.pages.map(({ qr }) => qr)).toEqual([all.pages[2].qr, all.pages[3].qr]);
 
   await Promise.all([phone.page.waitForResponse(/\/sync/), phone.set({ offline: false })]);

@@ -26,7 +26,12 @@ function Ink({ drawing, width }: Props) {
           <Rect key={index} {...box} />
         ))}
         {texts.map(({ text, face, x, y, size }, index) => (
-          <Text key={index} x={x} y={y} fontSize={size} fontFamily={`label-${face}`}>
+          <Text
+            key={index}
+            transform={`translate(${x} ${y})`}
+            fontSize={size}
+            fontFamily={`label-${face}`}
+          >
             {text}
           </Text>
         ))}
