@@ -17,7 +17,10 @@ export function DateField<Values extends FieldValues, Clean>({
   latest,
 }: FieldProps<Values, Clean> & { latest?: string }) {
   const format = useFormat();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setOpen] = useState(false);
   const day = format.date(field.value);
 
@@ -27,7 +30,13 @@ export function DateField<Values extends FieldValues, Clean>({
   }
 
   return (
-    <Field label={label} hint={hint} cause={causeOf(fieldState.error)} isFocused={isOpen}>
+    <Field
+      focusRef={ref}
+      label={label}
+      hint={hint}
+      cause={causeOf(fieldState.error)}
+      isFocused={isOpen}
+    >
       <Pressable
         role="button"
         aria-label={`${label}: ${day}`}

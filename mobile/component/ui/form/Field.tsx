@@ -4,6 +4,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { useFormat } from '../../../i18n/useFormat';
 import { Text } from '../Text';
+import { useReveal, type FocusRef } from '../useReveal';
 
 /** What every form field takes. */
 export interface FieldProps<Values extends FieldValues, Clean> {
@@ -18,16 +19,19 @@ interface Props {
   hint?: string;
   cause?: Cause;
   isFocused?: boolean;
+  /** The form's ref, for a field with no text input to give it to. */
+  focusRef?: FocusRef;
   /** What is inside the pill. */
   children: ReactNode;
 }
 
 /** A pill with its label above, and its error or hint below. */
-export function Field({ label, hint, cause, isFocused = false, children }: Props) {
+export function Field({ label, hint, cause, isFocused = false, focusRef, children }: Props) {
   const format = useFormat();
+  const { view } = useReveal(focusRef);
   const resting = isFocused ? 'border-ink bg-white' : 'border-field bg-field';
   return (
-    <View className="gap-1.5">
+    <View ref={view} className="gap-1.5">
       <Text variant="label" color="muted">
         {label}
       </Text>

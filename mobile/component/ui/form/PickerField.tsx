@@ -27,7 +27,10 @@ export function PickerField<Values extends FieldValues, Clean>({
   disabled = false,
 }: Props<Values, Clean>) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find(({ value }) => value === field.value);
   // On iOS the control is a wheel with no list of its own to open.
@@ -49,7 +52,7 @@ export function PickerField<Values extends FieldValues, Clean>({
   );
 
   return (
-    <Field label={label} hint={hint} cause={causeOf(fieldState.error)}>
+    <Field focusRef={ref} label={label} hint={hint} cause={causeOf(fieldState.error)}>
       <Text aria-hidden color={chosen && !disabled ? 'ink' : 'muted'} className="flex-1 py-3 pl-5">
         {chosen?.label ?? t('common.choose')}
       </Text>
