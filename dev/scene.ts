@@ -85,7 +85,7 @@ function banner(stamp: PhotoStamp): string {
     (line, index) =>
       `<text x="${padding}" y="${top + padding + index * lineHeight + fontSize}">${line}</text>`,
   );
-  return `<rect y="${top}" width="${WIDTH}" height="${HEIGHT - top}" fill="#121212"/>
+  return `<rect y="${top}" width="${WIDTH}" height="${HEIGHT - top}" fill="#202020"/>
     <g fill="#FFF" font-family="sans-serif" font-weight="bold" font-size="${fontSize}">${texts.join('')}</g>`;
 }
 

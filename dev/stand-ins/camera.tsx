@@ -21,7 +21,14 @@ async function photograph(scene: HTMLImageElement | null): Promise<Picture> {
   if (!scene || !film) throw new Error('The camera is closed');
   const sceneHeight = (width * scene.naturalHeight) / scene.naturalWidth;
   if (isNoise) film.putImageData(noise(width, height), 0, 0);
-  else film.drawImage(scene, 0, (height - sceneHeight) / 2, width, sceneHeight);
+  else
+    film.drawImage(
+      await createImageBitmap(scene),
+      0,
+      (height - sceneHeight) / 2,
+      width,
+      sceneHeight,
+    );
   const file = await canvas.convertToBlob({ type: 'image/jpeg' });
   return { uri: URL.createObjectURL(file), width, height };
 }

@@ -4,6 +4,9 @@ import { readConditions } from '../conditions';
 const FIX_EVERY_MS = 400;
 const STALE_AGE_MS = 600_000;
 
+/** Stands for the location icon in a phone's status bar, where the browser tests look for it. */
+const showRunning = (isRunning: boolean) => document.body.toggleAttribute('data-gps-on', isRunning);
+
 export const panelGps: Gps = {
   watch(onFix) {
     if (readConditions().gps === 'browser') return expoGps.watch(onFix);
@@ -19,6 +22,10 @@ export const panelGps: Gps = {
         timestamp: gps === 'stale' ? staleTime : Date.now(),
       });
     }, FIX_EVERY_MS);
-    return Promise.resolve(() => clearInterval(timer));
+    showRunning(true);
+    return Promise.resolve(() => {
+      clearInterval(timer);
+      showRunning(false);
+    });
   },
 };

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { readCoordinate, readCoordinatePair } from './coordinates';
+import { check } from '../problem/validate';
+import { isFarFromIndonesia, readCoordinate, readCoordinatePair, typedPoint } from './coordinates';
 
 test.each([
   ['-0.8125', 'lat', -0.8125],
@@ -40,4 +41,28 @@ test.each([
 
 test('one number with a decimal comma is not a pair', () => {
   expect(readCoordinatePair('1,120')).toBeUndefined();
+});
+
+test.each([
+  ['0,8125 LS', '120.175'],
+  ['-0.8125, 120.175', ''],
+  ['7.5', '-0.8125, 120.175'],
+])('the two fields typed “%s” and “%s”', (lat, lng) => {
+  expect(check(typedPoint, { lat, lng }).value).toEqual({ lat: -0.8125, lng: 120.175 });
+});
+
+test('each field is refused for its own cause', () => {
+  expect(check(typedPoint, { lat: '120.175', lng: '' }).fields).toEqual({
+    lat: { code: 'too_big', params: { max: 90 } },
+    lng: { code: 'required' },
+  });
+});
+
+test.each([
+  ['Sabang', 5.89, 95.32, false],
+  ['Merauke', -8.49, 140.4, false],
+  ['Rote', -10.9, 122.9, false],
+  ['a longitude that lost a digit', -0.81, 12.17, true],
+])('%s at %d, %d is far from Indonesia: %s', (_, lat, lng, isFar) => {
+  expect(isFarFromIndonesia({ lat, lng })).toBe(isFar);
 });

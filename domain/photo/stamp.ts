@@ -28,7 +28,7 @@ export const makeStamp = ({ fix, at, offsetMinutes, lotCode }: Moment): PhotoSta
 });
 
 /** The same in every language, since the photo travels to another country. */
-export const stampedTime = ({ takenAt }: PhotoStamp): string =>
+const stampedTime = ({ takenAt }: PhotoStamp): string =>
   takenAt.replace('T', ' ').replace(/Z$|(?=[+-]\d\d:\d\d$)/, ' UTC');
 
 export const bannerLines = (stamp: PhotoStamp): string[] => [

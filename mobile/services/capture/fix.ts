@@ -19,22 +19,20 @@ export const JUST_STARTED: FixStatus = { state: 'waiting', secondsLeft: PATIENCE
 export interface FixSearch {
   /** As of this instant, which may be later than the last report. */
   status(): FixStatus;
+  /** From now on, any fresh fix is usable. */
+  acceptWeak(): void;
   stop(): void;
-}
-
-interface Options {
-  acceptsWeak: boolean;
-  onStatus(status: FixStatus): void;
 }
 
 // Android reports a missing accuracy as 0, and iOS an invalid fix as a negative one.
 const isMeasured = (fix: Fix): fix is MeasuredFix => fix.accuracyM !== null && fix.accuracyM > 0;
 
 /** Runs the receiver until it is stopped, or until 20 s have passed without a usable fix. */
-export function searchForFix(gps: Gps, { acceptsWeak, onStatus }: Options): FixSearch {
+export function searchForFix(gps: Gps, onStatus: (status: FixStatus) => void): FixSearch {
   const clock = receiverClock();
   let latest: MeasuredFix | undefined;
   let best: MeasuredFix | undefined;
+  let acceptsWeak = false;
   let secondsLeft = PATIENCE_S;
   let ending: FixStatus | undefined;
 
@@ -77,6 +75,12 @@ export function searchForFix(gps: Gps, { acceptsWeak, onStatus }: Options): FixS
     void watching.then((stopWatching) => stopWatching?.());
   }
 
+  function acceptWeak(): void {
+    acceptsWeak = true;
+    secondsLeft = PATIENCE_S;
+    onStatus(status());
+  }
+
   const timer = setInterval(countDown, 1000);
   const watching = gps.watch(take).catch(() => {
     if (!ending) onStatus({ state: 'switchedOff' });
@@ -84,5 +88,5 @@ export function searchForFix(gps: Gps, { acceptsWeak, onStatus }: Options): FixS
     return undefined;
   });
 
-  return { status, stop: () => end(JUST_STARTED) };
+  return { status, acceptWeak, stop: () => end(JUST_STARTED) };
 }

@@ -7,6 +7,7 @@ import { Keyboard, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import type { FieldProps } from '../../ui/form/Field';
 import { Text } from '../../ui/Text';
+import { useReveal } from '../../ui/useReveal';
 import { CoordinatesDialog } from './CoordinatesDialog';
 import { Locator } from './Locator';
 import { PlaceCard } from './PlaceCard';
@@ -19,10 +20,14 @@ export function PlaceField<Values extends FieldValues, Clean>({
   name,
 }: Pick<FieldProps<Values, Clean>, 'control' | 'name'>) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [way, setWay] = useState<Way>();
   const place = field.value as Place | null;
   const close = () => setWay(undefined);
+  const { view, reveal } = useReveal(ref);
 
   function open(next: Way) {
     Keyboard.dismiss();
@@ -32,6 +37,7 @@ export function PlaceField<Values extends FieldValues, Clean>({
   function moveTo(point: Point, accuracyM: number | null) {
     field.onChange(completePlace({ ...roundPoint(point), accuracyM }));
     close();
+    if (way) reveal();
   }
 
   function setByHand(point: Point) {
@@ -41,7 +47,7 @@ export function PlaceField<Values extends FieldValues, Clean>({
   }
 
   return (
-    <View className="gap-2">
+    <View ref={view} className="gap-2" onLayout={() => way === 'gps' && reveal()}>
       <Text variant="label" color="muted">
         {t('place.title')}
       </Text>

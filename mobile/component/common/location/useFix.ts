@@ -24,7 +24,8 @@ export function useFix(onReady?: (fix: MeasuredFix) => void) {
 
   useEffect(() => {
     if (!isInFront) return undefined;
-    const started = searchForFix(gps, { ...attempt, onStatus: (next) => report(next) });
+    const started = searchForFix(gps, (next) => report(next));
+    if (attempt.acceptsWeak) started.acceptWeak();
     search.current = started;
     return () => {
       started.stop();
@@ -36,6 +37,9 @@ export function useFix(onReady?: (fix: MeasuredFix) => void) {
     status,
     statusNow: () => search.current?.status() ?? JUST_STARTED,
     retry: () => setAttempt({ acceptsWeak: false }),
-    acceptWeak: () => setAttempt({ acceptsWeak: true }),
+    acceptWeak(): void {
+      if (status.state === 'waiting') search.current?.acceptWeak();
+      else setAttempt({ acceptsWeak: true });
+    },
   };
 }

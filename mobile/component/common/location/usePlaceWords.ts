@@ -12,8 +12,8 @@ export function usePlaceWords() {
     /** The equator crosses the main durian district, where a lost minus sign looks plausible. */
     hemispheres: ({ lat, lng }: Point) =>
       t('place.hemispheres', {
-        lat: t(lat < 0 ? 'place.south' : 'place.north', unsigned(lat)),
-        lng: t(lng < 0 ? 'place.west' : 'place.east', unsigned(lng)),
+        latitude: t(lat < 0 ? 'place.south' : 'place.north', unsigned(lat)),
+        longitude: t(lng < 0 ? 'place.west' : 'place.east', unsigned(lng)),
       }),
   };
 }

@@ -17,12 +17,15 @@ export function OrchardField<Values extends FieldValues, Clean>({
   hint,
 }: FieldProps<Values, Clean>) {
   const format = useFormat();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isChoosing, setChoosing] = useState(false);
   const { data: orchard } = useOrchardQuery(field.value);
 
   return (
-    <Field label={label} hint={hint} cause={causeOf(fieldState.error)}>
+    <Field focusRef={ref} label={label} hint={hint} cause={causeOf(fieldState.error)}>
       <Pressable
         role="button"
         aria-label={`${label}: ${orchard?.name ?? ''}`}

@@ -8,7 +8,7 @@ import type { Size } from '../../../services/device/images';
 export function Banner({ stamp, picture }: { stamp: PhotoStamp; picture: Size }) {
   const { padding, ...type } = bannerMeasures(picture);
   return (
-    <View className="absolute inset-x-0 bottom-0 bg-night" style={{ padding }}>
+    <View className="absolute inset-x-0 bottom-0 bg-night-card" style={{ padding }}>
       {bannerLines(stamp).map((line, index) => (
         <Text
           key={index}

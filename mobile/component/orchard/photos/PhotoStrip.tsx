@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable } from 'react-native';
 import { useUser } from '../../../app/context';
 import { useGo } from '../../../routes/useGo';
-import { usePhotosQuery } from '../../../store/records';
 import { LowAccuracyBadge } from '../../common/location/PlaceBadges';
 import { NoPhotoBadge, UploadBadge } from './PhotoBadges';
 import { Thumbnail } from './Thumbnail';
+import { useLotPhotos } from './useLotPhotos';
 
 /** A lot's photos in a row. Each is fetched as it nears the screen, and opens the viewer. */
 export function PhotoStrip({ lotId }: { lotId: string }) {
   const { t } = useTranslation();
   const go = useGo();
   const isGrower = may(useUser().role, 'grow');
-  const { data: photos } = usePhotosQuery(lotId);
+  const photos = useLotPhotos(lotId);
 
   if (!photos) return null;
   if (photos.length === 0) return <NoPhotoBadge />;

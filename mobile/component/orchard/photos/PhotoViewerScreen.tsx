@@ -7,7 +7,6 @@ import { useFormat } from '../../../i18n/useFormat';
 import type { Params } from '../../../routes/params';
 import type { LotPhoto } from '../../../services/database/photos';
 import { retryPhoto } from '../../../services/records/photos';
-import { usePhotosQuery } from '../../../store/records';
 import { LowAccuracyBadge } from '../../common/location/PlaceBadges';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -20,6 +19,7 @@ import { Text } from '../../ui/Text';
 import { FullPhoto } from './FullPhoto';
 import { UploadBadge } from './PhotoBadges';
 import { RemovePhotoButton } from './RemovePhotoButton';
+import { useLotPhotos } from './useLotPhotos';
 
 /** What is on record, to hold against the banner in the picture. */
 function OnRecord({ photo }: { photo: LotPhoto }) {
@@ -63,15 +63,15 @@ function FailedUpload({ photo: { id, uploadState, failure } }: { photo: LotPhoto
 export function PhotoViewerScreen({ lotId, photoId }: Params['PhotoViewer']) {
   const { t } = useTranslation();
   const [shownId, setShownId] = useState(photoId);
-  const { data: photos = [], isLoading } = usePhotosQuery(lotId);
-  const index = photos.findIndex(({ id }) => id === shownId);
-  const photo = photos[index];
+  const photos = useLotPhotos(lotId);
+  const index = photos?.findIndex(({ id }) => id === shownId) ?? -1;
+  const photo = photos?.[index];
 
   if (!photo) {
     return (
       <Screen dark title={t('photos.title')}>
         <View className="flex-1 justify-center px-5">
-          {!isLoading && <Notice tone="quiet" text={t('photos.gone')} />}
+          {photos && <Notice tone="quiet" text={t('photos.gone')} />}
         </View>
       </Screen>
     );

@@ -28,7 +28,11 @@ export function RemovePhotoButton({ photo }: { photo: LotPhoto }) {
   return (
     <DeleteButton
       label={t(`photos.${action}`)}
-      question={{ title: t(`photos.${action}Title`), body: t(`photos.${action}Body`) }}
+      question={{
+        title: t(`photos.${action}Title`),
+        body: t(`photos.${action}Body`),
+        yes: t(photo.stamp ? 'common.delete' : 'photos.withdrawYes'),
+      }}
       remove={() => removePhoto(session, photo)}
     />
   );
