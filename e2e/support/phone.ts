@@ -33,10 +33,15 @@ export function phoneOn(page) {
       page.addStyleTag({ content: '[dir=auto]:not([aria-hidden]), input, textarea { zoom: 1.3 }' }),
 
     async expectAccessible() {
+      // A phone detaches the tabs and screens that are covered. A browser only marks them.
+      const detaching = await page.addStyleTag({
+        content: '[aria-hidden=true], [aria-hidden=true] * { visibility: hidden !important }',
+      });
       const { violations } = await new AxeBuilder({ page })
         .options({ iframes: false })
         .setLegacyMode()
         .analyze();
+      await detaching.evaluate((style) => style.remove());
       const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
       expect(serious.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
     },
