@@ -36,7 +36,9 @@ export function useGo() {
       },
       replace: (...[name, params]: Destination) =>
         navigation.dispatch(StackActions.replace(name, params)),
-      back: () => navigation.goBack(),
+      back(): void {
+        if (navigation.isFocused()) navigation.goBack();
+      },
     }),
     [navigation, role],
   );
