@@ -28,7 +28,7 @@ export const isDeadlock = (error: unknown): boolean =>
   error instanceof pg.DatabaseError && error.code === DEADLOCK;
 
 /** What a database error means to the caller, unless it is a fault of ours. */
-export function asProblem(error: unknown): Problem | undefined {
+function asProblem(error: unknown): Problem | undefined {
   if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) {
     const constraint = error.constraint ?? '';
     return constraint.endsWith('_pkey') ? new Problem('id_taken') : DUPLICATES[constraint]?.();

@@ -107,7 +107,7 @@ export const photoReply = z
   .discriminatedUnion('uploadState', [storedPhotoReply, expectedPhotoReply])
   .meta({ id: 'Photo' });
 
-export const labelRunReply = shapeOf<LabelRun>()({
+const labelRunReply = shapeOf<LabelRun>()({
   id,
   boxesPerLabel: z.int().nullable().describe('Null for one label a lot.'),
   firstNumber: z.int(),

@@ -17,7 +17,7 @@ const wording = {
     .describe('The values in the message.'),
 };
 
-export const problemReply = shapeOf<ProblemBody>()({
+const problemReply = shapeOf<ProblemBody>()({
   code: z.enum(CODES),
   ...wording,
   fields: z
