@@ -9,7 +9,7 @@ export const Fact = ({ label, children }: { label: string; children: ReactNode }
       {label}
     </Text>
     {typeof children === 'string' ? (
-      <Text variant="strong" selectable className="shrink">
+      <Text variant="strong" selectable className="max-w-full shrink">
         {children}
       </Text>
     ) : (
