@@ -53,7 +53,10 @@ export async function openDatabase(
     }
   }
 
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  // A commit outlasts a dead battery, and what leaves the phone is not left behind in free pages.
+  await connection.execAsync(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON',
+  );
   const applied = (await tx.first<{ user_version: number }>('PRAGMA user_version'))?.user_version;
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < (applied ?? 0)) continue;

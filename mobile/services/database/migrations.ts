@@ -118,7 +118,11 @@ export const MIGRATIONS = [
 
   -- These three are for a server that has been restored from a backup.
   CREATE TABLE receipts (id TEXT PRIMARY KEY, version INTEGER NOT NULL);
-  CREATE TABLE sent_deletions (step TEXT NOT NULL, sent_at INTEGER NOT NULL);
+  CREATE TABLE sent_deletions (
+    record_id TEXT PRIMARY KEY,
+    step TEXT NOT NULL,
+    sent_at INTEGER NOT NULL
+  );
   CREATE INDEX sent_deletions_by_age ON sent_deletions (sent_at);
   CREATE TABLE before_restore (id TEXT PRIMARY KEY, kind TEXT NOT NULL, doc TEXT NOT NULL)
   `,

@@ -20,9 +20,11 @@ export async function listPhotos(db: Reader, lotId: string): Promise<LotPhoto[]>
   const uploads = await selectUploads(db, 'photo_id IN (SELECT id FROM photos WHERE lot_id = ?)', [
     lotId,
   ]);
-  const photos = await selectRecords<Photo>(
+  const photos = await selectRecords<Photo & { refusal: string | null }>(
     db,
-    `SELECT doc, sync_state FROM photos WHERE lot_id = ? ORDER BY doc ->> 'createdAt', id`,
+    `SELECT doc, sync_state,
+            (SELECT entry -> 'failure' FROM outbox WHERE record_id = photos.id) AS refusal
+     FROM photos WHERE lot_id = ? ORDER BY doc ->> 'createdAt', id`,
     [lotId],
   );
   return photos.map((photo) => {
@@ -35,7 +37,7 @@ export async function listPhotos(db: Reader, lotId: string): Promise<LotPhoto[]>
         stored?.uploadState ?? (photo.syncState === 'failed' ? 'failed' : (own?.state ?? 'queued')),
       isOwn: own !== undefined,
       stamp: own ? { ...own.stamp, sizeBytes: own.sizeBytes } : stored,
-      failure: own?.failure ?? null,
+      failure: own?.failure ?? (JSON.parse(photo.refusal ?? 'null') as Failure | null),
     };
   });
 }

@@ -81,7 +81,8 @@ async function refusalOf(tx: Transaction, random: Random, entry: NewEntry, canTa
   const answered = await findEntry(tx, entry);
   if (!answered?.failure || answered.failure.code === EDIT_CLASH) return undefined;
   const isAlone = withDependents(answered, await listEntries(tx)).length === 1;
-  if (canTakeBack && isAlone) await discard(tx, random, [answered]);
+  // Not as in doubt, which would delete the id that the form is about to use again.
+  if (canTakeBack && isAlone) await discard(tx, random, [{ ...answered, isInDoubt: false }]);
   return answered.failure;
 }
 

@@ -74,7 +74,9 @@ export function createAuth(services: Services, listeners: AuthListeners) {
     const session: Session = await openSession(services, {
       user: () => signedIn.user,
       tokens: { current: () => signedIn, replace: keep, expire },
-      async onUser(user) {
+      async onUser(pulled) {
+        // A page that was on its way during a password change still says that one is due.
+        const user = { ...pulled, mustChangePassword: signedIn.user.mustChangePassword };
         if (JSON.stringify(user) !== JSON.stringify(signedIn.user)) await keep({ user });
       },
       onStatus(status) {

@@ -1,68 +1,9 @@
-import type { Load } from '@runut/domain/shipment/shipment';
-import type { FeedKind, FeedPage } from '@runut/domain/sync/feed';
+import type { FeedPage } from '@runut/domain/sync/feed';
 import { hasCode } from '../api/api-error';
-import type { Transaction } from '../database/database';
-import { listFailedEntries, type Entry } from '../database/outbox';
-import { readPullState, writePullState } from '../database/pull-state';
-import { AMONG, TABLES } from '../database/records';
-import { deleteOldUploads, matchUploadsToPhotos } from '../database/uploads';
-import { refreshUnsentNames } from './borrowed-names';
-import { recordsOf } from './dependencies';
-import { takeDeletions } from './gone';
+import { readPullState } from '../database/pull-state';
 import type { Link } from './link';
-import { enqueue, takeFromServer } from './overlay';
-import { KEEP_SENT_BYTES, KEEP_SENT_MS } from './photo-files';
 import { checkReceipts } from './receipts';
-import { resendWhatWasLost } from './resend';
-import { startOver } from './start-over';
-
-const KINDS = Object.keys(TABLES) as FeedKind[];
-
-/** Whether a page may have taken away the reason for which an entry was refused. */
-function secondChances({ reset, changed, deleted }: FeedPage): (entry: Entry) => boolean {
-  const arrived = new Set(Object.values(changed).flatMap((records) => records.map(({ id }) => id)));
-  const gone = new Set(Object.values(deleted).flat());
-  return (entry) => {
-    const { action, body, failure } = entry;
-    // Never more than that for a deletion, submit or decision, which the user may no longer want.
-    if (reset && (action === 'create' || action === 'edit')) return true;
-    if (failure?.code === 'not_found') return recordsOf(entry).some((id) => arrived.has(id));
-    if (failure?.code === 'lot_unavailable')
-      return ((body.lots ?? []) as Load[]).some(({ lotId }) => arrived.has(lotId));
-    return action === 'delete' && gone.has(entry.recordId);
-  };
-}
-
-async function takePage(tx: Transaction, link: Link, page: FeedPage, askedAt: number) {
-  if (page.reset) await startOver(tx, link.userId, page.reset);
-  const { syncedAt, progress, isRestoring } = await readPullState(tx);
-
-  let size = 0;
-  for (const kind of KINDS) {
-    const [changed, deleted] = [page.changed[kind] ?? [], page.deleted[kind] ?? []];
-    await takeFromServer(tx, kind, changed);
-    await takeDeletions(tx, kind, deleted);
-    if (isRestoring)
-      await tx.run(`DELETE FROM before_restore WHERE id ${AMONG}`, [JSON.stringify(deleted)]);
-    size += changed.length + deleted.length;
-  }
-  if (size > 0) await refreshUnsentNames(tx);
-  const retried = (await listFailedEntries(tx)).filter(secondChances(page));
-  for (const entry of retried) await enqueue(tx, { ...entry, failure: undefined });
-
-  const cursor = page.nextCursor;
-  if (page.hasMore) {
-    const done = (progress?.done ?? 0) + size;
-    const total = Math.max(done, page.total ?? progress?.total ?? 0);
-    await writePullState(tx, { cursor, syncedAt, isRestoring, progress: { done, total } });
-  } else {
-    if (isRestoring) await resendWhatWasLost(tx, link.random, page.user.role);
-    await matchUploadsToPhotos(tx, askedAt);
-    await deleteOldUploads(tx, askedAt - KEEP_SENT_MS, KEEP_SENT_BYTES);
-    await writePullState(tx, { cursor, syncedAt: new Date().toISOString() });
-  }
-  return { hasNews: size > 0, hasQueuedWork: retried.length > 0 || isRestoring === true };
-}
+import { takePage } from './take-page';
 
 /** The next page, or the first of a full pull if the server has lost writes without knowing it. */
 async function fetchPage({ db, api }: Link): Promise<FeedPage> {

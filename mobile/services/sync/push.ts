@@ -1,6 +1,7 @@
 import { ApiError } from '../api/api-error';
 import { listEntries, type Entry } from '../database/outbox';
 import { readPullState } from '../database/pull-state';
+import { exists } from '../database/records';
 import { blockersIn } from './dependencies';
 import type { Link } from './link';
 import { wasRestored } from './pull';
@@ -16,7 +17,7 @@ interface Pushed {
   hasSent?: boolean;
   /** An entry needs the server's newer copy of its record. */
   isBehind?: boolean;
-  /** An entry was waiting for a later one, which has now gone through. */
+  /** Another push, after the pull, would send more. */
   hasMore?: boolean;
 }
 
@@ -43,15 +44,17 @@ export function createPush(link: Link, onAccepted: (entry: Entry) => void) {
   }
 
   return async ({ hasBeenAway }: { hasBeenAway: boolean }): Promise<Pushed> => {
+    // The outbox is read only after these, so that a save costs no more in a long spell offline.
+    const hasWork = await exists(link.db, 'SELECT 1 FROM outbox WHERE has_failed = 0', []);
+    if (!hasWork || (await readPullState(link.db)).isRestoring) return {};
+    const wait = hasBeenAway && (await reasonToWait());
+    if (wait) return wait;
+
     const outbox = await listEntries(link.db);
     const blockersOf = blockersIn(outbox);
     const untried = new Set(outbox.filter(({ failure }) => !failure));
     const settled = new Set<Entry>();
     const isFree = (entry: Entry) => blockersOf(entry).every((other) => settled.has(other));
-
-    if (![...untried].some(isFree) || (await readPullState(link.db)).isRestoring) return {};
-    const wait = hasBeenAway && (await reasonToWait());
-    if (wait) return wait;
 
     let fault: unknown;
     let isBehind = false;

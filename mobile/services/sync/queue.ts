@@ -1,7 +1,7 @@
 import type { Write } from '../api/api';
 import type { Reader } from '../database/database';
-import { entriesOf, entryAt, type Entry } from '../database/outbox';
-import { exists, findRecord, pageOf, TABLES } from '../database/records';
+import { entriesOf, type Entry } from '../database/outbox';
+import { findRecord, pageOf } from '../database/records';
 import { selectUploads } from '../database/uploads';
 import type { Failure } from '../failure';
 import { recordsOf, waitsFor } from './dependencies';
@@ -18,8 +18,8 @@ export interface QueueItem extends Pick<Write, 'kind' | 'action' | 'recordId'> {
   failure: Failure | null;
   /** The fields that an edit changes. */
   fields: string[];
-  /** False when the record has been deleted, or may no longer be seen. */
-  isOnPhone: boolean;
+  /** It is a failed write whose record is still on the phone, to be corrected. */
+  canOpen: boolean;
 }
 
 /** How many items are in the queue, and how many of them need the user. */
@@ -30,33 +30,45 @@ export async function countUnsent(db: Reader) {
   return counts ?? { unsent: 0, failed: 0 };
 }
 
-async function isHeldBack(db: Reader, entry: Entry, known: Map<number, boolean>): Promise<boolean> {
-  let answer = known.get(entry.seq);
-  if (answer !== undefined) return answer;
-  answer = false;
-  for (const id of recordsOf(entry)) {
-    for (const other of await entriesOf(db, id))
-      answer ||=
-        waitsFor(entry, other) && (!!other.failure || (await isHeldBack(db, other, known)));
+/** Reads each record's entries once, however many items on a page depend on them. */
+function outboxReader(db: Reader) {
+  const read = new Map<string, Entry[]>();
+  const heldBack = new Map<Entry, boolean>();
+
+  async function entriesFor(id: string): Promise<Entry[]> {
+    const entries = read.get(id) ?? (await entriesOf(db, id));
+    read.set(id, entries);
+    return entries;
   }
-  known.set(entry.seq, answer);
-  return answer;
+
+  async function isHeldBack(entry: Entry): Promise<boolean> {
+    let answer = false;
+    for (const id of recordsOf(entry)) {
+      for (const other of (await entriesFor(id)).filter((one) => waitsFor(entry, one)))
+        answer ||=
+          other.failure !== undefined || (heldBack.get(other) ?? (await isHeldBack(other)));
+    }
+    heldBack.set(entry, answer);
+    return answer;
+  }
+
+  return { entriesFor, isHeldBack };
 }
 
-async function entryItem(
-  db: Reader,
-  seq: number,
-  known: Map<number, boolean>,
-): Promise<QueueItem | undefined> {
-  const entry = await entryAt(db, seq);
-  if (!entry) return undefined;
-  const { kind, action, recordId, title, failure = null } = entry;
+async function entryItem(db: Reader, entry: Entry, isHeldBack: boolean): Promise<QueueItem> {
+  const { seq, kind, action, recordId, title, failure = null } = entry;
   return {
-    ...{ id: String(seq), seq, kind, action, recordId, title, failure },
+    id: String(seq),
+    seq,
+    kind,
+    action,
+    recordId,
+    title,
+    failure,
     savedAt: entry.queuedAt,
-    state: failure ? 'failed' : (await isHeldBack(db, entry, known)) ? 'heldBack' : 'waiting',
+    state: failure ? 'failed' : isHeldBack ? 'heldBack' : 'waiting',
     fields: action === 'edit' ? Object.keys(entry.body) : [],
-    isOnPhone: await exists(db, `SELECT 1 FROM ${TABLES[kind]} WHERE id = ?`, [recordId]),
+    canOpen: failure !== null && (await findRecord(db, kind, recordId)) !== null,
   };
 }
 
@@ -65,12 +77,17 @@ async function uploadItem(db: Reader, id: string): Promise<QueueItem | undefined
   if (!upload || upload.state === 'done') return undefined;
   const lot = await findRecord(db, 'lots', upload.lotId);
   return {
-    ...{ id, seq: null, kind: 'photos', action: 'create', recordId: id, fields: [] },
+    id,
+    seq: null,
+    kind: 'photos',
+    action: 'create',
+    recordId: id,
+    fields: [],
     title: lot?.lotCode ?? upload.stamp.stampedCode,
     savedAt: upload.stamp.takenAt,
     state: upload.state === 'queued' ? 'waiting' : upload.state,
     failure: upload.failure,
-    isOnPhone: lot !== null,
+    canOpen: false,
   };
 }
 
@@ -79,9 +96,13 @@ export async function listQueue(db: Reader, page: number): Promise<QueueItem[]> 
   const rows = await db.all<{ seq: number | null; id: string }>(
     `SELECT seq, record_id AS id FROM queue ORDER BY has_failed DESC, seq IS NULL, place ${pageOf(page)}`,
   );
-  const known = new Map<number, boolean>();
+  const outbox = outboxReader(db);
   const items = [];
-  for (const { seq, id } of rows)
-    items.push(await (seq === null ? uploadItem(db, id) : entryItem(db, seq, known)));
+  for (const { seq, id } of rows) {
+    const entry = seq !== null && (await outbox.entriesFor(id)).find((one) => one.seq === seq);
+    items.push(
+      entry ? await entryItem(db, entry, await outbox.isHeldBack(entry)) : await uploadItem(db, id),
+    );
+  }
   return items.filter((item) => item !== undefined);
 }

@@ -4,27 +4,15 @@ import { MAX_PROPOSED_SEQUENCE } from '@runut/domain/lot/lot';
 import { sequenceOf } from '@runut/domain/lot/lot-code';
 import type { EditableKind } from '../api/api';
 import type { Reader, Transaction } from '../database/database';
-import { entriesOf, newEntry, type Entry, type Fields, type Step } from '../database/outbox';
+import { entriesOf, newEntry, type Fields, type Step } from '../database/outbox';
 import { selectUploads } from '../database/uploads';
 import type { Random } from '../device/random';
 import { editStep, FIELDS, parentsIn, titleOf, valuesOf } from './merge';
 import { enqueue, serverCopyOf } from './overlay';
-import { KEEP_SENT_MS } from './photo-files';
+import { takeUndoneDeletions } from './sent-deletions';
 import { announceStep, AS_DRAFT } from './steps';
 
 // What a phone sends again after the server has been restored from a backup.
-
-/** A deletion leaves nothing behind to compare with the server, so it is noted. */
-export async function noteDeletion(
-  tx: Transaction,
-  { kind, action, recordId, title, needs }: Entry,
-) {
-  await tx.run('DELETE FROM sent_deletions WHERE sent_at < ?', [Date.now() - KEEP_SENT_MS]);
-  await tx.run('INSERT INTO sent_deletions VALUES (?, ?)', [
-    JSON.stringify({ kind, action, recordId, title, needs }),
-    Date.now(),
-  ]);
-}
 
 /**
  * The edit that brings the server's copy back to this phone's. If the server's is the later one,
@@ -72,17 +60,6 @@ async function lostRecords(db: Reader, kind: EditableKind): Promise<Step[]> {
   return steps.filter((step) => step !== undefined);
 }
 
-async function lostDeletions(db: Reader): Promise<Step[]> {
-  const steps = [];
-  for (const row of await db.all<{ step: string }>(
-    'SELECT step FROM sent_deletions ORDER BY rowid',
-  )) {
-    const step = JSON.parse(row.step) as Step;
-    if (await serverCopyOf(db, step.kind, step.recordId)) steps.push(step);
-  }
-  return steps;
-}
-
 async function lostPhotos(db: Reader): Promise<Step[]> {
   const uploads = await selectUploads(
     db,
@@ -100,7 +77,7 @@ export async function resendWhatWasLost(
   random: Random,
   role: Role,
 ): Promise<void> {
-  const deletions = await lostDeletions(tx);
+  const deletions = await takeUndoneDeletions(tx);
   const grown = may(role, 'grow')
     ? [await lostRecords(tx, 'orchards'), await lostRecords(tx, 'lots'), await lostPhotos(tx)]
     : [];
@@ -120,5 +97,4 @@ export async function resendWhatWasLost(
   for (const [index, step] of steps.entries())
     await enqueue(tx, { ...newEntry(random, step), seq: firstSeq + index });
   await tx.run('DELETE FROM before_restore');
-  await tx.run('DELETE FROM sent_deletions');
 }

@@ -16,7 +16,8 @@ import type { Link } from './link';
 import { clashingFields, differ } from './merge';
 import { enqueue, rebuild, serverCopyOf, takeFromServer } from './overlay';
 import { DELETED, keepReceipt, versionOf } from './receipts';
-import { lostEdit, noteDeletion } from './resend';
+import { lostEdit } from './resend';
+import { noteDeletion } from './sent-deletions';
 
 /** The failure of an edit that waits for the user to choose between two values. */
 export const EDIT_CLASH = 'edit_clash';

@@ -70,7 +70,13 @@ export function createLedger(firstIds, note) {
         outcomeOf(claim, phone.session, saving).then((outcome) => {
           claim.outcome = outcome;
           note(`  ${claim.text}: ${outcome}`);
-          if (outcome !== 'refused') waive((earlier) => replaces(claim, earlier));
+          // The user has moved on from a refused step, even if the next one is refused too.
+          waive(
+            (earlier) =>
+              replaces(claim, earlier) &&
+              (outcome !== 'refused' ||
+                (earlier.id === claim.id && !['create', 'edit'].includes(earlier.action))),
+          );
         }),
       );
     },

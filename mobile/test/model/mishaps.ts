@@ -17,10 +17,10 @@ export async function discardKnowingly({ ledger, phone }, item) {
   await discardItem(phone.session, item);
 }
 
-async function attendToQueue(turn) {
+export async function attendToQueue(turn) {
   const { dice, ledger, phone, note } = turn;
   const items = await phone.queue();
-  const item = dice.oneOf(dice.oneIn(4) ? items : items.filter(({ state }) => state === 'failed'));
+  const item = dice.oneOf(items.filter(({ state }) => state === 'failed')) ?? dice.oneOf(items);
   if (!item) return;
   const clash = item.seq !== null && (await readClash(phone.session.db, item.seq));
   const discards = item.state !== 'failed' || dice.oneIn(3);
@@ -97,7 +97,7 @@ const endTokens =
 
 /** All that happens to a phone besides work on records, and how often. */
 export const MISHAPS = {
-  attendToQueue: [5, attendToQueue],
+  attendToQueue: [3, attendToQueue],
   planFault: [7, planFault],
   loseSignal: [3, (turn) => setSignal(turn, false)],
   findSignal: [3, (turn) => setSignal(turn, true)],

@@ -1,9 +1,10 @@
 import { expect, vi } from 'vitest';
+import { countUnsent } from '../../services/sync/queue';
 import { createPhone } from '../support/phone';
 import { expectNothingLost, expectSameAsServer, expectSoundHistory } from './checks';
 import { diceFor } from './dice';
 import { createLedger } from './ledger';
-import { discardKnowingly, MISHAPS } from './mishaps';
+import { attendToQueue, discardKnowingly, MISHAPS } from './mishaps';
 import { setAccess, UPHEAVALS } from './upheavals';
 import { WORK } from './work';
 
@@ -73,16 +74,23 @@ async function play(world) {
   // Leaving some kinds of step out lets the others pile up in ways that an even mix seldom reaches.
   const kept = Object.entries(MISHAPS).filter(() => !dice.oneIn(4));
   const mishaps = {
-    syncNow: MISHAPS.syncNow,
+    findSignal: MISHAPS.findSignal,
     ...Object.fromEntries(kept),
     ...dice.oneOf(UPHEAVALS),
   };
+  for (const phone of phones) phone.server.isOffline = dice.oneIn(2);
   let phone = phones[0];
   for (let step = 0; step < STEPS; step += 1) {
-    if (dice.oneIn(2)) phone = dice.oneOf(phones);
+    // An officer has the least to do.
+    if (dice.oneIn(phone.account.user.role === 'officer' ? 1 : 3)) phone = dice.oneOf(phones);
     await wake(world, phone).catch(unlessDead);
     if (phone.isDead || !phone.session) continue;
-    const choices = dice.oneIn(2) ? mishaps : WORK[phone.session.user.role];
+    const work = WORK[phone.session.user.role];
+    const { failed = 0 } = (await countUnsent(phone.session.db).catch(unlessDead)) ?? {};
+    const choices =
+      dice.below(5) < 2
+        ? mishaps
+        : { ...work, attendToQueue: [Math.min(failed, 3) * 2, attendToQueue] };
     const name = dice.weighted(
       Object.fromEntries(Object.entries(choices).map(([key, [weight]]) => [key, weight])),
     );

@@ -24,6 +24,7 @@ export async function setStage() {
     spare,
     await shipment('draft'),
     await shipment('submitted'),
+    await shipment('submitted'),
   ];
   // A long run outlasts an access token.
   await server.query(`UPDATE tokens SET expires_at = now() + interval '1 day'`);

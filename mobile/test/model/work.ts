@@ -115,7 +115,7 @@ const remove = (kind) => async (turn) => {
   if (record)
     ledger.claim(
       phone,
-      { kind, action: 'delete', id: record.id },
+      { kind, action: 'delete', id: record.id, lotId: record.lotId },
       REMOVE[kind](phone.session, record),
     );
 };

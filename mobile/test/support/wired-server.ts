@@ -38,11 +38,13 @@ function createLine() {
 /** The real server, reached by the app's real HTTP client over lines on which things go wrong. */
 export async function startWiredServer() {
   const lines = new Map();
+  const wire = { dropsKeys: false };
   const server = await startTestServer({
     wrap: (app) => (request, response) => {
       const [, name, rest] = /^\/line\/([^/]+)(.*)$/.exec(request.url) ?? [];
       if (!name) return app(request, response);
       request.url = rest;
+      if (wire.dropsKeys) delete request.headers['idempotency-key'];
       return lines.get(name).carry(request, response, () => app(request, response));
     },
   });
@@ -57,6 +59,7 @@ export async function startWiredServer() {
 
   return {
     ...server,
+    wire,
     query: async (text, values = undefined) => (await server.db.pool.query(text, values)).rows,
     line(name = String(lines.size)) {
       const url = `${server.url}/line/${name}`;

@@ -5,7 +5,7 @@ import { photoUri } from '../../services/records/photo-source';
 import { removePhoto } from '../../services/records/photos';
 import { discardItem } from '../../services/records/queue';
 import { createPhotoCache } from '../../services/sync/photo-cache';
-import { dropRequest, isUpload, serverSays } from '../support/faults';
+import { atReply, dropRequest, isUpload, serverSays } from '../support/faults';
 import { memoryFiles } from '../support/files';
 import { itemsAt, usePhonesOnServer } from '../support/phones';
 import { saveLot, saveOrchard, takePhoto } from '../support/work';
@@ -42,6 +42,14 @@ test('every record is sent before any photo’s bytes', async () => {
     .filter((call) => call.startsWith('POST'))
     .map((call) => call.split('/').at(-1));
   expect(sent).toEqual(['expected-photos', 'lots', 'expected-photos', 'photos', 'photos']);
+});
+
+test('a record does not wait for a photo that is on its way', async () => {
+  const uploading = new Promise((resolve) => phone.server.next(isUpload, atReply(resolve)));
+  await takePhoto(phone, lot);
+  const finishUpload = await uploading;
+  expect((await saveLot(phone, { id: lot.orchardId })).syncState).toBe('synced');
+  finishUpload();
 });
 
 test('time offline uses up none of a photo’s attempts, and reconnecting retries at once', async () => {

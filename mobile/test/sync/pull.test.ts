@@ -59,7 +59,7 @@ test('a change of region takes others’ records and photos off the phone, and k
   expect(await office.session.db.all('SELECT doc FROM server_copies')).toEqual([{ doc: null }]);
   await expect(photoUri(office.session, thumbnail)).rejects.toMatchObject({ status: 404 });
   expect(await office.queue()).toMatchObject([
-    { action: 'decide', state: 'failed', isOnPhone: false },
+    { action: 'decide', state: 'failed', canOpen: false },
   ]);
 });
 
@@ -104,26 +104,4 @@ test('on a slow link Save gives up waiting after four seconds, and the write sti
   server.mode = 'online';
   await phone.wait(server.delayMs);
   expect((await phone.find('lots', id)).lotCode).toMatch(/-001$/);
-});
-
-test('a sign-out stops the queue after the write that is under way', async () => {
-  await phone.setOnline(false);
-  for (let count = 0; count < 3; count += 1) await saveLot(phone, orchard);
-  const calls = [];
-  phone.diesAt = (name) => {
-    if (['push', 'pull'].includes(name)) calls.push(name);
-    if (name === 'push') void phone.auth.signOut();
-  };
-  await phone.setOnline(true);
-  await phone.wait(3_600_000);
-  expect(calls.slice(calls.indexOf('push'))).toEqual(['push']);
-
-  phone.diesAt = undefined;
-  await phone.restart();
-  expect(phone.session).toBeUndefined();
-  await phone.signIn(grower);
-  await phone.rest();
-  expect((await phone.all('lots')).map(({ syncState }) => syncState)).toEqual(
-    Array(3).fill('synced'),
-  );
 });

@@ -112,7 +112,7 @@ test('of a record deleted elsewhere, a deletion succeeds and an edit is shown as
   for (const { id } of [lot, second]) await grower.must('DELETE', `/lots/${id}`);
   await phone.setOnline(true);
   expect(await phone.queue()).toMatchObject([
-    { action: 'edit', failure: { code: 'not_found' }, isOnPhone: false },
+    { action: 'edit', failure: { code: 'not_found' }, canOpen: false },
   ]);
   expect([await phone.all('lots'), await phone.files()]).toEqual([[], []]);
 });

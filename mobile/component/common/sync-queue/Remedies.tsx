@@ -36,8 +36,7 @@ export function Remedies({ item, code, onDiscard }: Props) {
   const { seq, kind, action, recordId: id } = item;
 
   function correction() {
-    if (!item.isOnPhone || seq === null || kind === 'photos' || action === 'delete')
-      return undefined;
+    if (!item.canOpen || seq === null || kind === 'photos' || action === 'delete') return undefined;
     if (code === EDIT_CLASH)
       return { label: t('queue.choose'), onPress: () => go.to('Clash', { seq }) };
     if (action === 'submit' || action === 'decide')
