@@ -37,8 +37,10 @@ function longCodeOf(row: RowReader, field: string): string {
   const formatted = FORMATTED_NUMBER.exec(text)?.[1];
   const code = formatted?.replace(/\D/g, '') ?? text;
   const wasNumber = formatted !== undefined || typeof row.cell(field) === 'number';
+  // Papua's NIKs lie above 2^53, where a floating-point number can only be even.
+  const mayBeInexact = !Number.isSafeInteger(Number(code)) && /[2468]$/.test(code);
   const isRounded = wasNumber
-    ? code.length > 15 && (code.endsWith('0') || !Number.isSafeInteger(Number(code)))
+    ? code.length > 15 && (code.endsWith('0') || mayBeInexact)
     : /^\d{12,}0000$/.test(code);
   if (isRounded || EXPONENT.test(code)) row.refuse(field, { code: 'rounded_id' });
   return code;

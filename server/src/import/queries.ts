@@ -8,12 +8,12 @@ export const HEARTBEAT_MS = 4000;
 const IS_ABANDONED = sql`state = 'running' AND touched_at < now() - interval '20 seconds'`;
 
 /** An import as one signed-in browser reaches it. */
-export interface Handle {
+interface Handle {
   id: string;
   keyId: Buffer;
 }
 
-export interface StoredImport {
+interface StoredImport {
   id: string;
   kind: KindName;
   state: 'previewed' | 'running' | 'done';

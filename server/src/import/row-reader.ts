@@ -43,6 +43,10 @@ const textOf = (cell: Cell): string =>
         .trim()
         .replace(/^['’`](?=[-\d])|^="(.*)"$/, '$1');
 
+/** Enough to recognise a cell by. A terminal's output may be logged, so a NIK keeps only its end. */
+const excerptOf = (text: string) =>
+  text.replace(/\d{12}(?=\d{4})/g, '…').slice(0, SHOWN_CHARACTERS);
+
 function damageTo(cell: Cell): ImportCause | undefined {
   if (cell instanceof Date) return { code: 'became_a_date' };
   if (String(cell).includes('\ufffd')) return { code: 'not_utf8' };
@@ -63,7 +67,7 @@ export function readRow(
     const heading = headings[placeOf(field)];
     const column = heading ? `${letterOf(placeOf(field))} · ${heading.text}` : '';
     const value = field === WHOLE_ROW ? cells.map(textOf).filter(Boolean).join(' | ') : text(field);
-    return { row: number, column, value: value.slice(0, SHOWN_CHARACTERS), cause };
+    return { row: number, column, value: excerptOf(value), cause };
   }
 
   function refuse(field: string, cause: ImportCause): void {

@@ -34,7 +34,7 @@ test.each([
     'an ID number with a decimal point',
     csvOf([HEADINGS, row({ ownerIdNo: '7208015507800001.0' })]),
   ],
-  ['an ID number in thousands', csvOf([HEADINGS, row({ ownerIdNo: '7.208.015.507.800.001' })])],
+  ['an ID number in thousands', csvOf([HEADINGS, row({ ownerIdNo: '9.208.015.507.800.001' })])],
   ['a clean CSV', csvOf([HEADINGS, row()])],
   ['an office’s CSV', `\ufeff${OFFICE}`],
   ['Excel’s Unicode text', Buffer.from(`\ufeff${csvOf([HEADINGS, row()], '\t')}`, 'utf16le')],
@@ -117,6 +117,11 @@ test('rows are numbered as the spreadsheet shows them, below a title of several 
   const title = [['"Daftar\r\nkebun\r\n2026"'], [], ['Parigi Moutong']];
   const { problems } = await read(csvOf([...title, HEADINGS, row({ name: '' })]));
   expect(problems.listed).toMatchObject([{ row: 5, column: 'A · Orchard name' }]);
+});
+
+test('a problem quotes only the end of an ID number', async () => {
+  const { problems } = await read(csvOf([HEADINGS, row({ ownerIdNo: '7208015507800001?' })]));
+  expect(problems.listed).toMatchObject([{ value: '…0001?' }]);
 });
 
 test('a note under the table is one problem, not one for each column', async () => {
