@@ -32,3 +32,7 @@ export const hasValidCheckDigit = (container: string): boolean =>
 /** As painted on the door: `CSQU 305438 3`. */
 export const spacedContainerNo = (container: string): string =>
   `${container.slice(0, 4)} ${container.slice(4, 10)} ${container.slice(10)}`;
+
+/** The same, for a sentence in which it must stay on one line. */
+export const unbrokenContainerNo = (container: string): string =>
+  spacedContainerNo(container).replace(/ /g, '\u00a0');

@@ -109,8 +109,15 @@ test('a container of 100 lots is filled in from one number', async ({ server, op
   await expect(weight).toBeFocused();
   await phone.tap('1250 kg');
   await expect(phone.text('This takes the lot 1,050 kg over its estimate.')).toBeVisible();
-  await expect(phone.text('1 lot over its estimate')).toBeVisible();
-  await phone.tap(`Remove ${lots[11].lotCode}`);
+  await phone.tap('Next lots');
+  await phone.tap('1 lot over its estimate');
+  await expect(phone.field(`Boxes, ${lots[12].lotCode}`)).toBeFocused();
+
+  await team.grower.must('DELETE', `/lots/${lots[11].id}`);
+  await phone.tap('Previous lots');
+  await phone.tap('Save shipment');
+  await expect(phone.text('A chosen lot was deleted')).toBeVisible();
+  await phone.tap('Remove Deleted lot');
   await expect(phone.text('2,460 boxes · 20,730 kg')).toBeVisible();
   await phone.tap('Save shipment');
 

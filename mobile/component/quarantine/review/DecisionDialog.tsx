@@ -1,4 +1,4 @@
-import { spacedContainerNo } from '@runut/domain/shipment/container';
+import { unbrokenContainerNo } from '@runut/domain/shipment/container';
 import { qcDecision, type Verdict } from '@runut/domain/shipment/qc';
 import type { Shipment } from '@runut/domain/shipment/shipment';
 import { useState } from 'react';
@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../app/context';
 import { useFormat } from '../../../i18n/useFormat';
 import { decideShipment } from '../../../services/records/shipments';
-import { useLoadWords } from '../../packing/shipments/useLoadWords';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { useFeedback } from '../../ui/feedback/FeedbackProvider';
@@ -29,7 +28,6 @@ interface Props {
 export function DecisionDialog({ seen, verdict, findings, hasChanged, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const loadWords = useLoadWords();
   const session = useSession();
   const { confirm } = useFeedback();
   // The list holds still while it is read. A finding that comes meanwhile makes the server refuse.
@@ -60,7 +58,7 @@ export function DecisionDialog({ seen, verdict, findings, hasChanged, onClose }:
 
   return (
     <Dialog
-      title={t(`review.title.${verdict}`, { container: spacedContainerNo(seen.containerNo) })}
+      title={t(`review.title.${verdict}`, { container: unbrokenContainerNo(seen.containerNo) })}
       onClose={() => void cancel()}
       actions={
         <>
@@ -83,8 +81,9 @@ export function DecisionDialog({ seen, verdict, findings, hasChanged, onClose }:
         </>
       }
     >
-      <Text variant="strong">{`${seen.packingHouseName}\n${loadWords(seen.lots)}`}</Text>
-      <Text color="muted">{t(`review.effect.${verdict}`)}</Text>
+      <Text variant="small" color="muted">
+        {t(`review.effect.${verdict}`)}
+      </Text>
       {verdict === 'passed' ? (
         <FindingsToConfirm findings={listed} />
       ) : (

@@ -1,4 +1,4 @@
-import { spacedContainerNo } from '@runut/domain/shipment/container';
+import { unbrokenContainerNo } from '@runut/domain/shipment/container';
 import { missingPhotos } from '@runut/domain/shipment/qc';
 import { lotIdsOf, type Shipment } from '@runut/domain/shipment/shipment';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,7 @@ export function PackerActions({ shipment, isOpen, isHeld }: Props) {
 
   const submit = useAction(async () => {
     const isSure = await confirm({
-      title: t('shipment.submitTitle', { container: spacedContainerNo(shipment.containerNo) }),
+      title: t('shipment.submitTitle', { container: unbrokenContainerNo(shipment.containerNo) }),
       body: t('shipment.submitBody', { load: loadWords(shipment.lots) }),
       yes: t('shipment.submitYes'),
     });
@@ -44,6 +44,7 @@ export function PackerActions({ shipment, isOpen, isHeld }: Props) {
 
   return (
     <Footer>
+      {shipment.qcStatus === 'submitted' && <WhyDisabled reason={t('shipment.locked')} />}
       {isOpen && <WhyDisabled reason={obstacle && format.failure(obstacle)} />}
       <View className="flex-row flex-wrap gap-2">
         <Button

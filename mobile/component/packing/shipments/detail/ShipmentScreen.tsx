@@ -3,6 +3,7 @@ import { holdableIds } from '@runut/domain/evidence/hold';
 import { isEditable } from '@runut/domain/shipment/qc';
 import { useTranslation } from 'react-i18next';
 import { useSession, useUser } from '../../../../app/context';
+import { useFormat } from '../../../../i18n/useFormat';
 import type { Params } from '../../../../routes/params';
 import { useGo } from '../../../../routes/useGo';
 import { removeShipment } from '../../../../services/records/shipments';
@@ -29,13 +30,15 @@ import { ShipmentHeading } from './ShipmentHeading';
 
 export function ShipmentScreen({ id }: Params['Shipment']) {
   const { t } = useTranslation();
+  const format = useFormat();
   const go = useGo();
   const session = useSession();
   const refreshControl = useRefresh();
   const query = useShipmentQuery(id);
   const { data } = query;
   const ids = data ? holdableIds(data) : [];
-  const isHeld = useStandingHolds(ids).length > 0;
+  const holds = useStandingHolds(ids);
+  const isHeld = holds.length > 0;
   const mayPack = may(useUser().role, 'pack');
   const mayEdit = mayPack && !!data && isEditable(data.pendingStatus ?? data.qcStatus);
 
@@ -72,6 +75,11 @@ export function ShipmentScreen({ id }: Params['Shipment']) {
                 <DeleteButton
                   label={t('shipment.delete')}
                   question={{ title: t('shipment.deleteTitle'), body: t('shipment.deleteBody') }}
+                  obstacle={
+                    holds.some(({ targetId }) => targetId === id)
+                      ? format.failure({ code: 'on_hold' })
+                      : undefined
+                  }
                   remove={() => removeShipment(session, shipment)}
                 />
               )}

@@ -1,5 +1,4 @@
 import type { Lot } from '@runut/domain/lot/lot';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../ui/Button';
@@ -7,6 +6,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { LoadRow } from './LoadRow';
 import type { ShipmentControl } from './shipment-form';
+import type { RowTurner } from './useRowTurner';
 
 // Two hundred live text fields would make a cheap phone stutter.
 const PAGE = 10;
@@ -15,23 +15,15 @@ interface Props {
   control: ShipmentControl;
   rows: readonly { id: string; lotId: string }[];
   lots: Record<string, Lot | null>;
-  /** The page with this row is the one shown. */
-  shown: number;
-  onShow(index: number): void;
+  turner: RowTurner;
   onRemove(index: number): void;
 }
 
-export function LoadPages({ control, rows, lots, shown, onShow, onRemove }: Props) {
+export function LoadPages({ control, rows, lots, turner, onRemove }: Props) {
   const { t } = useTranslation();
-  const [focusedId, setFocusedId] = useState<string>();
-  const start = Math.floor(Math.min(shown, rows.length - 1) / PAGE) * PAGE;
+  const start = Math.floor(Math.min(turner.index, rows.length - 1) / PAGE) * PAGE;
   const end = Math.min(start + PAGE, rows.length);
-  const next = rows[end];
-
-  function turnTo(index: number, focus?: string) {
-    setFocusedId(focus);
-    onShow(index);
-  }
+  const isLast = end === rows.length;
 
   return (
     <>
@@ -41,7 +33,7 @@ export function LoadPages({ control, rows, lots, shown, onShow, onRemove }: Prop
             icon="chevron-left"
             label={t('loading.previous')}
             disabled={start === 0}
-            onPress={() => turnTo(start - PAGE)}
+            onPress={() => turner.show(start - PAGE)}
           />
           <Text variant="strong" className="flex-1 text-center">
             {t('loading.page', { from: start + 1, to: end, total: rows.length })}
@@ -49,8 +41,8 @@ export function LoadPages({ control, rows, lots, shown, onShow, onRemove }: Prop
           <IconButton
             icon="chevron-right"
             label={t('loading.next')}
-            disabled={!next}
-            onPress={() => turnTo(end)}
+            disabled={isLast}
+            onPress={() => turner.show(end)}
           />
         </View>
       )}
@@ -63,15 +55,13 @@ export function LoadPages({ control, rows, lots, shown, onShow, onRemove }: Prop
               control={control}
               index={start + offset}
               lot={lot}
-              autoFocus={id === focusedId}
-              onRemove={() => onRemove(start + offset)}
+              onRemove={onRemove}
             />
           )
         );
       })}
-      {/* Focus brings the top of the new page into view, ready for typing. */}
-      {next && (
-        <Button kind="outline" label={t('loading.carryOn')} onPress={() => turnTo(end, next.id)} />
+      {!isLast && (
+        <Button kind="outline" label={t('loading.carryOn')} onPress={() => turner.focus(end)} />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import type { Lot } from '@runut/domain/lot/lot';
 import { availableKg, excessKg, loadSoFar } from '@runut/domain/shipment/loading';
+import { memo } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,11 +17,10 @@ interface Props {
   index: number;
   /** Null when it has been deleted since it was chosen. */
   lot: Lot | null;
-  autoFocus: boolean;
-  onRemove(): void;
+  onRemove(index: number): void;
 }
 
-export function LoadRow({ control, index, lot, autoFocus, onRemove }: Props) {
+export const LoadRow = memo(function LoadRow({ control, index, lot, onRemove }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { boxes, netWeightKg } = loadSoFar(useWatch({ control, name: `lots.${index}` }));
@@ -49,21 +49,20 @@ export function LoadRow({ control, index, lot, autoFocus, onRemove }: Props) {
             kind="plain"
             icon="close"
             label={t('loading.remove', { lot: name })}
-            onPress={onRemove}
+            onPress={() => onRemove(index)}
           />
         </View>
       </View>
-      <View className="flex-row gap-3">
-        <View className="flex-[2]">
+      <View className="flex-row flex-wrap gap-3">
+        <View className="grow basis-[106px]">
           <NumberField
             {...labelled(t('loading.boxes'))}
             control={control}
             name={`lots.${index}.boxes`}
             inputMode="numeric"
-            autoFocus={autoFocus}
           />
         </View>
-        <View className="flex-[3]">
+        <View className="grow-[3] basis-[166px]">
           <NumberField
             {...labelled(t('loading.netWeight'))}
             control={control}
@@ -83,4 +82,4 @@ export function LoadRow({ control, index, lot, autoFocus, onRemove }: Props) {
       )}
     </Card>
   );
-}
+});

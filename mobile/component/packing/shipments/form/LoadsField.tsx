@@ -11,25 +11,22 @@ import { LoadPages } from './LoadPages';
 import { LotPicker } from './LotPicker';
 import { QuickFillDialog } from './QuickFillDialog';
 import type { ShipmentFormState } from './shipment-form';
+import type { RowTurner } from './useRowTurner';
+
+interface Props {
+  form: ShipmentFormState;
+  turner: RowTurner;
+}
 
 /** The form's lots, each with its boxes and net weight. */
-export function LoadsField({ form: { control, getValues, trigger } }: { form: ShipmentFormState }) {
+export function LoadsField({ form: { control, getValues, trigger }, turner }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { fields: rows, replace, remove } = useFieldArray({ control, name: 'lots' });
   const lotIds = rows.map(({ lotId }) => lotId);
   const { data: lots = {} } = useLotsByIdQuery(lotIds);
   const [open, setOpen] = useState<'picker' | 'fill'>();
-  const [shown, setShown] = useState(0);
-
-  // A refused save turns to the first bad row.
-  const { errors, submitCount } = useFormState({ control, name: 'lots' });
-  const [answeredCount, setAnsweredCount] = useState(0);
-  if (submitCount !== answeredCount) {
-    setAnsweredCount(submitCount);
-    const bad = rows.findIndex((_, index) => errors.lots?.[index]);
-    if (bad >= 0) setShown(bad);
-  }
+  const { submitCount } = useFormState({ control });
 
   async function put(loads: TypedLoad[]) {
     setOpen(undefined);
@@ -40,7 +37,7 @@ export function LoadsField({ form: { control, getValues, trigger } }: { form: Sh
   function choose(chosen: string[]) {
     const kept = new Map(getValues('lots').map((load) => [load.lotId, load]));
     const firstNew = chosen.findIndex((lotId) => !kept.has(lotId));
-    if (firstNew >= 0) setShown(firstNew);
+    if (firstNew >= 0) turner.show(firstNew);
     void put(chosen.map((lotId) => kept.get(lotId) ?? { lotId, boxes: '', netWeightKg: '' }));
   }
 
@@ -82,14 +79,7 @@ export function LoadsField({ form: { control, getValues, trigger } }: { form: Sh
         )}
       </View>
       {rows.length > 0 && (
-        <LoadPages
-          control={control}
-          rows={rows}
-          lots={lots}
-          shown={shown}
-          onShow={setShown}
-          onRemove={remove}
-        />
+        <LoadPages control={control} rows={rows} lots={lots} turner={turner} onRemove={remove} />
       )}
       {open === 'picker' && (
         <LotPicker initial={lotIds.flatMap((id) => lots[id] ?? [])} onDone={choose} />

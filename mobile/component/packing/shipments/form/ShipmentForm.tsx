@@ -17,6 +17,7 @@ import { CountryField } from './CountryField';
 import { LoadsField } from './LoadsField';
 import { asTyped, blankShipment } from './shipment-form';
 import { Totals } from './Totals';
+import { useRowTurner } from './useRowTurner';
 
 interface Props {
   shipment?: Shipment;
@@ -40,6 +41,7 @@ export function ShipmentForm({ shipment, houses }: Props) {
       opened ? changeShipment(session, opened, fields) : addShipment(session, id, fields),
   });
   const { control } = form;
+  const turner = useRowTurner(form);
   // One firm's houses often share its name.
   const options = houses.map(({ id: value, name, regNo }) => ({
     value,
@@ -51,7 +53,7 @@ export function ShipmentForm({ shipment, houses }: Props) {
       form={form}
       saveLabel={t('shipment.save')}
       onSaved={() => (opened ? go.back() : go.replace('Shipment', { id }))}
-      footer={<Totals control={control} />}
+      footer={<Totals control={control} onGoTo={turner.focus} />}
     >
       <PickerField
         control={control}
@@ -76,7 +78,7 @@ export function ShipmentForm({ shipment, houses }: Props) {
       <ContainerField control={control} />
       <TextField {...CODE_INPUT} control={control} name="sealNo" label={t('shipment.sealNo')} />
       <DateField control={control} name="plannedShipDate" label={t('shipment.plannedShipDate')} />
-      <LoadsField form={form} />
+      <LoadsField form={form} turner={turner} />
     </FormBody>
   );
 }
