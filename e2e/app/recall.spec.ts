@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { addSeason } from '@runut/server/test/evidence/season';
-import { load } from '@runut/server/test/evidence/steps';
+import { addLotWithPhoto, load } from '@runut/server/test/evidence/steps';
 import { addSuspectShipment } from '@runut/server/test/evidence/suspect';
 import { addPhoto, addShipment } from '@runut/server/test/records';
 import { readSheet } from 'read-excel-file/node';
 import { expect, test } from '../support/fixtures';
+import { openShipment, reconnect, statusOf, submitShipment } from '../support/packer';
 
 const row = (phone, name) => phone.page.getByRole('button', { name }).last();
 
@@ -69,13 +70,13 @@ test('a recall: from one box to its orchard, and a hold on another container', a
   await goBack(phone, 'Scan a label');
 
   const growersPhone = await openPhone(season.grower);
-  await row(growersPhone, 'Holds in force').click();
+  await row(growersPhone, /holds? in force/i).click();
   await row(growersPhone, orchard.name).click();
   await expect(growersPhone.page.getByRole('alert')).toContainText('Fruit fly found at Qinzhou');
   await expect(growersPhone.button('Lift hold')).toBeHidden();
 
   await phone.tab('Home');
-  await row(phone, 'Holds in force').click();
+  await row(phone, /holds? in force/i).click();
   await expect(row(phone, orchard.name)).toContainText('Fruit fly');
   await phone.expectAccessible();
   await row(phone, orchard.name).click();
@@ -105,10 +106,9 @@ test('an officer passes a shipment only against the findings that they saw', asy
   openPhone,
 }) => {
   const team = await server.team();
-  const { lots, sealNo } = await addSuspectShipment(team);
+  const { lots, sealNo, containerNo } = await addSuspectShipment(team);
   const phone = await openPhone(team.officer);
-  await phone.tab('Shipments');
-  await row(phone, 'TEMU 123456 0').click();
+  await openShipment(phone, containerNo);
   await expect(phone.heading('15 findings in 2 lots')).toBeVisible();
   await phone.tap('Show more (12)');
   await phone.expectAccessible();
@@ -132,4 +132,35 @@ test('an officer passes a shipment only against the findings that they saw', asy
   expect((await readSheet(await share(phone, 'Packing list'))).flat()).toContain(sealNo);
   const { epcisBody } = JSON.parse(await readFile(await share(phone, 'EPCIS history'), 'utf8'));
   expect(epcisBody.eventList.at(-1).disposition).toBe('conformant');
+});
+
+test('a packer is warned of their own entries, and a pass made blind is refused', async ({
+  server,
+  openPhone,
+}) => {
+  const team = await server.team();
+  const lot = await addLotWithPhoto(team.grower, {}, { mocked: true });
+  const { containerNo } = await addShipment(team, 'draft', { lots: [load(lot, 70)] });
+
+  const packersPhone = await openPhone(team.packer);
+  await openShipment(packersPhone, containerNo);
+  await expect(packersPhone.heading('1 finding in 1 lot')).toBeVisible();
+  await expect(packersPhone.text('60 kg over the estimate of 500 kg')).toBeVisible();
+  await submitShipment(packersPhone);
+
+  const phone = await openPhone(team.officer);
+  await phone.tab('Shipments');
+  await expect(row(phone, 'CSQU 305438 3')).toBeVisible();
+  await phone.set({ offline: true });
+  await openShipment(phone, containerNo);
+  await expect(phone.text('The findings could not be loaded')).toBeVisible();
+  await phone.tap('Pass');
+  await expect(phone.text('only if the shipment has no findings')).toBeVisible();
+  await phone.tap('Pass shipment');
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+  await reconnect(phone);
+  await expect(phone.text('findings that you have not seen')).toBeVisible();
+  await expect(statusOf(phone).first()).toHaveText('Submitted');
+  await row(phone, 'fake GPS app').click();
+  await expect(phone.page.getByRole('heading', { name: /^Photo/ })).toBeVisible();
 });

@@ -15,7 +15,7 @@ import { useHoldWords } from './useHoldWords';
 const LOOKS = {
   ...QC_LOOKS,
   held: { tone: 'bad', icon: HOLD_ICON },
-  lifted: { tone: 'quiet', icon: 'lock-open-variant-outline' },
+  lifted: { tone: 'quiet', icon: 'play-circle-outline' },
 } as const;
 
 function Step({ entry, isLast }: { entry: HistoryEntry; isLast: boolean }) {

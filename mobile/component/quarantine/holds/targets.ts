@@ -1,7 +1,7 @@
 import type { HoldTarget } from '@runut/domain/evidence/hold';
 import { TAB_ICONS } from '../../../routes/tabs';
 
-export const HOLD_ICON = 'hand-back-right-outline';
+export const HOLD_ICON = 'pause-octagon-outline';
 
 /** For each kind of record that can be held: its icon, its screen, and its name among Trace's params. */
 export const TARGETS = {
