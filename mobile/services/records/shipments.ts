@@ -1,4 +1,5 @@
 import type { InformedDecision } from '@runut/domain/evidence/finding';
+import { Problem } from '@runut/domain/problem/problem';
 import {
   assertDecidable,
   assertEditable,
@@ -31,10 +32,12 @@ const about = (shipment: Shipment) => ({
 async function filledIn(db: Reader, fields: ShipmentFields, known: readonly ShipmentLot[] = []) {
   const house = await requireRecord(db, 'packingHouses', fields.packingHouseId);
   const lots: ShipmentLot[] = [];
-  for (const load of fields.lots) {
+  for (const [index, load] of fields.lots.entries()) {
+    const lot =
+      known.find(({ lotId }) => lotId === load.lotId) ?? (await findRecord(db, 'lots', load.lotId));
+    if (!lot) throw Problem.at(`lots.${index}.lotId`, 'lot_unavailable');
     const { lotCode, harvestDate, orchardId, orchardName, gaccRegNo, commodity, commodityOther } =
-      known.find(({ lotId }) => lotId === load.lotId) ??
-      (await requireRecord(db, 'lots', load.lotId));
+      lot;
     lots.push({
       ...load,
       lotCode,

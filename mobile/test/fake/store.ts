@@ -65,8 +65,13 @@ export function createStore() {
     const loads = live('shipments').flatMap(
       ({ id, lots, packingHouseName, plannedShipDate, qcStatus }) =>
         lots.map(({ lotId, boxes, netWeightKg }) => ({
-          ...{ lotId, boxes, netWeightKg },
-          ...{ shipmentId: id, packingHouseName, plannedShipDate, qcStatus },
+          lotId,
+          boxes,
+          netWeightKg,
+          shipmentId: id,
+          packingHouseName,
+          plannedShipDate,
+          qcStatus,
         })),
     );
     const unmatched = new Map(

@@ -44,7 +44,12 @@ function createWorld(stage, seed, note) {
 
   return {
     ...stage,
-    ...{ dice, phones, held, delayed, note, rest },
+    dice,
+    phones,
+    held,
+    delayed,
+    note,
+    rest,
     ledger: createLedger(stage.ids, note),
     meanwhile: (work) => void work.catch(unlessDead),
     /** A few seconds outlast a form's patience. A longer wait outlasts all that is on its way. */

@@ -56,7 +56,7 @@ export function QueueCard({ item }: { item: QueueItem }) {
       </View>
       {refusal && (
         <>
-          <Text>{words.refusal(refusal)}</Text>
+          <Text>{words.refusal(refusal, item)}</Text>
           <Remedies item={item} code={refusal.code} onDiscard={discard.run} />
         </>
       )}

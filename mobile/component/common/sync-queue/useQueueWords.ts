@@ -51,8 +51,8 @@ export function useQueueWords() {
         .filter(hasCaption)
         .map((field) => t(CAPTIONS[field]))
         .join(' · '),
-    refusal(failure: Failure): string {
-      if (failure.code === EDIT_CLASH) return t('queue.why.clash');
+    refusal(failure: Failure, { canOpen }: QueueItem): string {
+      if (failure.code === EDIT_CLASH) return t(canOpen ? 'queue.why.clash' : 'queue.why.gone');
       if (failure.code === FILE_MISSING) return t('queue.why.fileMissing');
       if (failure.code === 'not_found') return t('queue.why.gone');
       const details = Object.values(failure.fields ?? {}).filter(
