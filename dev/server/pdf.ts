@@ -3,20 +3,30 @@ import express, { type RequestHandler } from 'express';
 import { chromium, type Browser } from 'playwright-core';
 import { chromiumOptions } from '../chromium';
 
-/** What expo-print does on a phone: a new web view, with no scripts and no network, prints once. */
-export async function renderPdf(browser: Browser, { html, width, height }: PrintJob) {
+export type Render = (job: PrintJob) => Promise<Buffer>;
+
+/** Lends `work` what expo-print is on a phone: a web view, here with no scripts and no network. */
+export async function withWebView<Result>(
+  browser: Browser,
+  work: (render: Render) => Promise<Result>,
+): Promise<Result> {
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
   try {
-    await page.setContent(html, { timeout: 0 });
-    return await page.pdf({
-      width: `${width / 72}in`,
-      height: `${height / 72}in`,
-      preferCSSPageSize: true,
+    return await work(async ({ html, width, height }) => {
+      await page.setContent(html, { timeout: 0 });
+      return page.pdf({
+        width: `${width / 72}in`,
+        height: `${height / 72}in`,
+        preferCSSPageSize: true,
+      });
     });
   } finally {
     await page.close();
   }
 }
+
+export const renderPdf = (browser: Browser, job: PrintJob) =>
+  withWebView(browser, (render) => render(job));
 
 export const answerWithPdf: RequestHandler[] = [
   express.json({ limit: '30mb' }),

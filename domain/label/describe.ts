@@ -2,7 +2,7 @@ import { LANGUAGES, type Trilingual } from '../languages';
 import { CHINA } from '../place/countries';
 import type { Shipment } from '../shipment/shipment';
 import { BODY_BOTTOM, BODY_TOP, LEFT, RIGHT, rule } from './drawing';
-import type { Body, LabelDrawing, QrPlace } from './drawing';
+import type { Body, LabelDrawing, QrCode, QrPlace } from './drawing';
 import { flowBody } from './flow';
 import { gridBody } from './grid';
 import type { IssuedRange } from './label';
@@ -14,7 +14,7 @@ import { inAllLanguages, LABEL_WORDS } from './wording';
 /** A label's facts, with its serial once it has one. */
 export type LabelContent = LabelFacts &
   Pick<Shipment, 'qcStatus'> &
-  Partial<Pick<IssuedRange, 'serial' | 'verifyUrl'>>;
+  Partial<Pick<IssuedRange, 'serial' | 'verifyUrl'>> & { qrMask?: QrCode['mask'] };
 
 const HEADING_TOP = 20;
 const FOOT_TOP = 557;
@@ -91,7 +91,7 @@ function inPlaceOfCode(words: Trilingual, { x, y, side }: QrPlace) {
 /** Lays out one label. Without a serial it has no code, and before a pass it is marked as a draft. */
 export function describeLabel(content: LabelContent): LabelDrawing {
   const { serial = inAllLanguages(LABEL_WORDS.noSerial), verifyUrl, qcStatus } = content;
-  const qrCode = verifyUrl === undefined ? undefined : qrCodeOf(verifyUrl);
+  const qrCode = verifyUrl === undefined ? undefined : qrCodeOf(verifyUrl, content.qrMask);
   const { qrPlace, ...body } = bodyOf(labelValues(content), qrCode?.modulesAcross ?? USUAL_MODULES);
   const texts = [...heading(content.buyerCountry), ...body.texts, ...foot(serial, qrPlace)];
   const rules = [rule(BODY_TOP - 5), ...body.rules, rule(BODY_BOTTOM + 3, clearCorner(qrPlace).x)];

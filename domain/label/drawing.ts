@@ -1,3 +1,4 @@
+import type { QRCodeMaskPattern } from 'qrcode';
 import type { Face } from './font-coverage';
 
 // A label is measured in the dots of a 203 dpi printer, from its top left corner. Rules and QR
@@ -46,6 +47,7 @@ export interface QrCode {
   modulesAcross: number;
   /** Row by row; 1 is black. */
   modules: Uint8Array;
+  mask: QRCodeMaskPattern | undefined;
 }
 
 /** The fields of a label, placed around its QR code. */

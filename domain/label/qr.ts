@@ -7,9 +7,13 @@ export const QR_ERROR_CORRECTION = 'M';
 const CLEAR_MODULES = 4;
 const CLEAR_BOTTOM = 556;
 
-export function qrCodeOf(url: string): QrCode {
-  const { size, data } = create(url, { errorCorrectionLevel: QR_ERROR_CORRECTION }).modules;
-  return { url, modulesAcross: size, modules: data };
+/** Any of the eight masks is valid. Trying them all is most of a label's cost on a phone. */
+export function qrCodeOf(url: string, mask?: QrCode['mask']): QrCode {
+  const { modules, maskPattern } = create(url, {
+    errorCorrectionLevel: QR_ERROR_CORRECTION,
+    maskPattern: mask,
+  });
+  return { url, modulesAcross: modules.size, modules: modules.data, mask: maskPattern };
 }
 
 /** The largest code of whole-dot modules that fits, clear space included, in a square of `room`. */

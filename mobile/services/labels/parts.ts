@@ -1,6 +1,6 @@
 import { labelContents, type LabelSpan } from '@runut/domain/label/contents';
 import { describeLabel } from '@runut/domain/label/describe';
-import { facesOf, PAGE_POINTS } from '@runut/domain/label/drawing';
+import { facesOf, PAGE_POINTS, type QrCode } from '@runut/domain/label/drawing';
 import type { Shipment } from '@runut/domain/shipment/shipment';
 import type { ReadFace } from '../device/fonts';
 import type { Printer } from '../device/printer';
@@ -49,6 +49,8 @@ async function drawPart({ readFace }: Tools, order: LabelOrder, watcher: Watcher
 
   const pages: string[] = [];
   const faces: Record<string, string> = {};
+  // The addresses of one lot differ only in their last digits, so the first one's mask suits them all.
+  const masks: Record<string, QrCode['mask']> = {};
   let busySince = -Infinity;
   for (const content of contents) {
     if (performance.now() - busySince > BUSY_MS) {
@@ -57,7 +59,8 @@ async function drawPart({ readFace }: Tools, order: LabelOrder, watcher: Watcher
       busySince = performance.now();
     }
     if (watcher.signal.aborted) return undefined;
-    const drawing = describeLabel(content);
+    const drawing = describeLabel({ ...content, qrMask: masks[content.lotCode] });
+    masks[content.lotCode] = drawing.qrCode?.mask;
     for (const face of facesOf(drawing)) faces[face] ??= await readFace(face);
     pages.push(labelPage(drawing));
   }
