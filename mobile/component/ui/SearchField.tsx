@@ -28,7 +28,8 @@ export function SearchField({ label, value, onChange, onSubmit }: Props) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={200}
-        className="min-w-0 flex-1 self-stretch px-2 text-[16px] text-ink outline-none"
+        className="min-w-0 flex-1 self-stretch px-2 text-[16px] outline-none"
+        style={{ color: COLORS.ink }}
       />
       {value !== '' && (
         <IconButton
