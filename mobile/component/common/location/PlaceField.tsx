@@ -62,7 +62,7 @@ export function PlaceField<Values extends FieldValues, Clean>({
           onPress={() => open('gps')}
         />
       )}
-      {fieldState.error && (
+      {fieldState.error && way !== 'gps' && (
         <Text role="alert" variant="small" color="bad" className="px-3">
           {t('place.required')}
         </Text>

@@ -12,17 +12,13 @@ interface Props {
 export function DeliveryRow({ delivery, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const load = t('deliveries.load', {
-    weight: format.kg(delivery.netWeightKg),
-    date: format.date(delivery.plannedShipDate),
-  });
+  const lines = [
+    delivery.lotCode ?? [],
+    `${format.kg(delivery.netWeightKg)} · ${format.boxes(delivery.boxes)}`,
+    t('deliveries.shipDate', { date: format.date(delivery.plannedShipDate) }),
+  ].flat();
   return (
-    <Row
-      icon="truck-outline"
-      title={delivery.packingHouseName}
-      lines={delivery.lotCode ? [delivery.lotCode, load] : [load]}
-      onPress={onPress}
-    >
+    <Row icon="truck-outline" title={delivery.packingHouseName} lines={lines} onPress={onPress}>
       <QcBadge status={delivery.qcStatus} />
     </Row>
   );

@@ -48,13 +48,13 @@ export function LotDetails({ lot }: { lot: Local<Lot> }) {
       </View>
       <RefusalNotice recordId={id} />
       <HoldNotice ids={[id, orchardId]} />
+      <LotPhotos lot={lot} />
       <Row
         icon="tree-outline"
         title={lot.orchardName}
         lines={[`${lot.gaccRegNo} · ${format.produce(lot)}`]}
         onPress={may(role, 'seeOrchards') ? () => go.to('Orchard', { id: orchardId }) : undefined}
       />
-      <LotPhotos lot={lot} />
       <Card title={t('balance.title')}>
         <WeightBalance lot={lot} />
       </Card>

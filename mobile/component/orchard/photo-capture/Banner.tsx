@@ -12,6 +12,7 @@ export function Banner({ stamp, picture }: { stamp: PhotoStamp; picture: Size })
       {bannerLines(stamp).map((line, index) => (
         <Text
           key={index}
+          aria-hidden
           allowFontScaling={false}
           style={{ ...type, color: COLORS.white, fontWeight: 'bold' }}
         >

@@ -21,22 +21,14 @@ import { UploadBadge } from './PhotoBadges';
 import { RemovePhotoButton } from './RemovePhotoButton';
 import { useLotPhotos } from './useLotPhotos';
 
-/** What is on record, to hold against the banner in the picture. */
-function OnRecord({ photo }: { photo: LotPhoto }) {
+function Marks({ photo }: { photo: LotPhoto }) {
   const { t } = useTranslation();
   const { stamp } = photo;
   return (
-    <View className="flex-1 items-center gap-1.5">
-      {stamp && (
-        <Text variant="tag" color="night-muted" selectable className="text-center">
-          {bannerLines(stamp).slice(0, 2).join('\n')}
-        </Text>
-      )}
-      <View className="flex-row flex-wrap justify-center gap-1.5 self-stretch">
-        {photo.isOwn && <UploadBadge photo={photo} />}
-        {stamp && <LowAccuracyBadge place={stamp} />}
-        {stamp?.mocked && <Badge tone="bad" icon="alert-outline" label={t('photos.mocked')} />}
-      </View>
+    <View className="flex-1 flex-row flex-wrap justify-center gap-1.5">
+      {photo.isOwn && <UploadBadge photo={photo} />}
+      {stamp && <LowAccuracyBadge place={stamp} />}
+      {stamp?.mocked && <Badge tone="bad" icon="alert-outline" label={t('photos.mocked')} />}
     </View>
   );
 }
@@ -93,13 +85,18 @@ export function PhotoViewerScreen({ lotId, photoId }: Params['PhotoViewer']) {
     <Screen dark title={title}>
       <FullPhoto key={photo.id} photo={photo} label={title} />
       <Footer>
-        <View className="flex-row items-center gap-2">
-          {arrow('previous', photos[index - 1])}
-          <OnRecord photo={photo} />
-          {arrow('next', photos[index + 1])}
-        </View>
+        {photo.stamp && (
+          <Text variant="tag" color="night-muted" selectable className="text-center">
+            {t('photos.onRecord', { stamp: bannerLines(photo.stamp).slice(0, 2).join('\n') })}
+          </Text>
+        )}
         <FailedUpload photo={photo} />
         <RemovePhotoButton photo={photo} />
+        <View className="flex-row items-center gap-2">
+          {arrow('previous', photos[index - 1])}
+          <Marks photo={photo} />
+          {arrow('next', photos[index + 1])}
+        </View>
       </Footer>
     </Screen>
   );
