@@ -128,6 +128,19 @@ test('a pass applies only to what the officer saw', async ({ server, openPhone }
     expect(await stored(team, shipment)).toMatchObject({ qcStatus: 'submitted' });
   });
 
+  await test.step('a hold is placed', async () => {
+    const hold = await colleague.must('POST', '/holds', {
+      targetKind: 'lot',
+      targetId: lotId,
+      reason: 'Fruit fly',
+    });
+    await reconnect(officer);
+    await expect(officer.button('Pass')).toBeDisabled();
+    await expect(officer.text('An officer must lift it first.')).toBeVisible();
+    await colleague.must('POST', `/holds/${hold.id}/lift`);
+    await reconnect(officer);
+  });
+
   await test.step('a finding arises under the confirmation', async () => {
     await officer.tap('Pass');
     await team.grower.must('PATCH', `/lots/${lotId}`, { estWeightKg: 300 });

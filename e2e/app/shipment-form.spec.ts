@@ -88,6 +88,8 @@ test('a container of 100 lots is filled in from one number', async ({ server, op
   await search.fill(last.lotCode.toLowerCase());
   await expect(phone.page.getByRole('checkbox')).toHaveText([/200 kg.*117 kg.*83 kg/]);
   await phone.expectAccessible();
+  await phone.page.getByRole('checkbox').click();
+  await phone.tap('Undo these choices');
   await search.fill('lembah');
   for (const count of [40, 40, 20]) await phone.tap(`Choose ${count} with weight left`);
   await expect(phone.text('19,883 kg left')).toBeVisible();

@@ -19,7 +19,7 @@ export function LotChoices({ chosen, onChange }: Props) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const query = useLotsInfiniteQuery({ search });
-  const others = (query.data?.pages.flat() ?? []).filter(
+  const others = (query.currentData?.pages.flat() ?? []).filter(
     (lot) => !chosen.has(lot.id) && availableKg(lot) > 0,
   );
 
@@ -43,7 +43,7 @@ export function LotChoices({ chosen, onChange }: Props) {
           />
         }
       />
-      {others.length > 1 && (
+      {search !== '' && others.length > 1 && (
         <Button
           kind="plain"
           icon="checkbox-multiple-marked-outline"

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../i18n/useFormat';
 import { Button } from '../../../ui/Button';
 import { Fact } from '../../../ui/Fact';
+import { IconButton } from '../../../ui/IconButton';
 import { Overlay } from '../../../ui/Overlay';
 import { Footer, Screen } from '../../../ui/Screen';
 import { LotChoices } from './LotChoices';
@@ -19,7 +20,8 @@ interface Props {
 export function LotPicker({ initial, onDone }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [chosen, setChosen] = useState(() => new Map(initial.map((lot) => [lot.id, lot])));
+  const [atFirst] = useState(() => new Map(initial.map((lot) => [lot.id, lot])));
+  const [chosen, setChosen] = useState(atFirst);
   const done = () => onDone([...chosen.keys()]);
 
   const change = useCallback((lots: Lot[], isChosen: boolean) => {
@@ -33,9 +35,13 @@ export function LotPicker({ initial, onDone }: Props) {
     });
   }, []);
 
+  const undo = chosen !== atFirst && (
+    <IconButton icon="undo" label={t('loading.undo')} onPress={() => setChosen(atFirst)} />
+  );
+
   return (
     <Overlay label={t('loading.choose')} onClose={done}>
-      <Screen title={t('loading.choose')}>
+      <Screen title={t('loading.choose')} action={undo}>
         <LotChoices chosen={chosen} onChange={change} />
         <Footer>
           <Fact label={t('loading.chosen', { lots: t('shipment.lots', { count: chosen.size }) })}>
