@@ -133,8 +133,9 @@ test('check 7: offline photo upload', async ({ server, openPhone }) => {
   await phone.set({ offline: true });
   const provisional = await recordLot(phone);
   expect(provisional).toMatch(/-001-P$/);
-  await phone.page.context().setGeolocation(geolocation);
-  await takePhoto(phone);
+  // Chromium gives one fix for each setting, where a receiver gives one a second.
+  const fixes = setInterval(() => phone.page.context().setGeolocation(geolocation), 1000);
+  await takePhoto(phone).finally(() => clearInterval(fixes));
   await expect(row(phone, 'Photo 1 of 1')).toContainText('Queued');
   expect(await onlyLotOf(grower)).toBeUndefined();
 

@@ -1,7 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { LotPhoto } from '../../../services/database/photos';
+import { useAppSelector } from '../../../store/hooks';
 import { usePhotoUriQuery } from '../../../store/records';
 import { Icon } from '../../ui/Icon';
 
@@ -16,15 +17,22 @@ export function Thumbnail({
   photo: LotPhoto;
   label: string;
 }) {
-  const { data: uri, error } = usePhotoUriQuery(
-    stamp ? { id, isOwn, size: 'thumbnail' } : skipToken,
-  );
+  const {
+    data: uri,
+    error,
+    refetch,
+  } = usePhotoUriQuery(stamp ? { id, isOwn, size: 'thumbnail' } : skipToken);
   const [proportion, setProportion] = useState(UPRIGHT);
   const placeholder = stamp ? 'image-outline' : 'cellphone-arrow-down';
 
   useEffect(() => {
     if (uri) Image.getSize(uri, (width, height) => setProportion(width / height));
   }, [uri]);
+
+  // A sync that succeeds shows that the server is in reach again.
+  const lastSyncedAt = useAppSelector(({ sync }) => sync.lastSyncedAt);
+  const retry = useEffectEvent(() => void (error && refetch()));
+  useEffect(() => retry(), [lastSyncedAt]);
 
   return (
     <View
