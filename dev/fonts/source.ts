@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import type { Weight } from './faces';
 
-export const packageFile = (path: string): Buffer =>
-  readFileSync(createRequire(import.meta.url).resolve(`@expo-google-fonts/noto-sans-sc/${path}`));
+const PACKAGE = import.meta.resolve('@expo-google-fonts/noto-sans-sc');
+
+export const packageFile = (path: string): Buffer => readFileSync(new URL(path, PACKAGE));
 
 /** One weight of Noto Sans SC, uncut: about 10 MB. */
 export const wholeFont = (weight: Weight) => packageFile(`${weight}/NotoSansSC_${weight}.ttf`);

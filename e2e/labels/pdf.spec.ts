@@ -21,10 +21,13 @@ async function print(browser, shipment, only = undefined) {
   const watcher = { signal: new AbortController().signal, onProgress: () => undefined };
   const { uri: bytes } = await labelParts(tools, order, watcher)();
   const fonts = new Set(bytes.toString('latin1').match(/(?<=BaseFont \/\w+\+)[A-Za-z]+/g));
+  const contents = labelContents(shipment, boxesPerLabel, order);
+  // These samples have one lot code, so their labels share the first one's mask.
+  const qrMask = describeLabel(contents[0]).qrCode.mask;
   return {
     ...(await readPdf(bytes, only)),
     fonts,
-    contents: labelContents(shipment, boxesPerLabel, order),
+    contents: contents.map((content) => ({ ...content, qrMask })),
   };
 }
 

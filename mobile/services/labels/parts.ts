@@ -1,8 +1,8 @@
 import { labelContents, type LabelSpan } from '@runut/domain/label/contents';
 import { describeLabel } from '@runut/domain/label/describe';
 import { facesOf, PAGE_POINTS, type QrCode } from '@runut/domain/label/drawing';
+import type { Face } from '@runut/domain/label/font-coverage';
 import type { Shipment } from '@runut/domain/shipment/shipment';
-import type { ReadFace } from '../device/fonts';
 import type { Printer } from '../device/printer';
 import { labelDocument, labelPage } from './html';
 
@@ -27,7 +27,7 @@ export interface Part {
 
 interface Tools {
   printer: Pick<Printer, 'toPdf'>;
-  readFace: ReadFace;
+  readFace(face: Face): Promise<string>;
 }
 
 export interface Watcher {
