@@ -1,7 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { localDay } from '@runut/domain/input/calendar';
 import { parseISO } from 'date-fns/parseISO';
-import type { ComponentType, ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 export interface DatePickerProps {
@@ -18,26 +18,37 @@ export interface DatePickerProps {
 /** Mounted while the user is choosing a day. */
 export type DatePicker = ComponentType<DatePickerProps>;
 
-export function NativeDatePicker({ value, latest, onChange, onClose, inDialog }: DatePickerProps) {
-  const range = { value: parseISO(value), maximumDate: latest ? parseISO(latest) : undefined };
-  if (Platform.OS === 'ios') {
-    return inDialog(
-      <DateTimePicker
-        {...range}
-        display="inline"
-        themeVariant="light"
-        onValueChange={(_, date) => onChange(localDay(date))}
-      />,
-    );
-  }
-  return (
+const rangeOf = ({ value, latest }: DatePickerProps) => ({
+  value: parseISO(value),
+  maximumDate: latest ? parseISO(latest) : undefined,
+});
+
+const IosDatePicker = (props: DatePickerProps) =>
+  props.inDialog(
     <DateTimePicker
-      {...range}
-      onDismiss={onClose}
-      onValueChange={(_, date) => {
-        onClose();
-        onChange(localDay(date));
-      }}
-    />
+      {...rangeOf(props)}
+      display="inline"
+      themeVariant="light"
+      onValueChange={(_, date) => props.onChange(localDay(date))}
+    />,
   );
+
+// The library's component opens the dialog anew at each render, which undoes the day just tapped.
+function AndroidDatePicker(props: DatePickerProps) {
+  const range = useEffectEvent(() => rangeOf(props));
+  const close = useEffectEvent((date?: Date) => {
+    props.onClose();
+    if (date) props.onChange(localDay(date));
+  });
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...range(),
+      onDismiss: () => close(),
+      onValueChange: (_, date) => close(date),
+    });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
 }
+
+export const NativeDatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;

@@ -9,7 +9,9 @@ export interface Secrets {
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const expoSecrets: Secrets = {
-  get: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  // Android throws for good on an entry that its keystore cannot decrypt. Signing in again mends
+  // that; clearing the app's data, the only other way out, would lose unsent work.
+  get: (key) => SecureStore.getItemAsync(key, OPTIONS).catch(() => null),
   set: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
   remove: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };
