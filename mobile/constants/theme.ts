@@ -1,5 +1,6 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin does not know this theme as MD3LightTheme, and would bundle all of Paper.
+import { DefaultTheme as PaperTheme, type MD3Theme } from 'react-native-paper';
 import colors from './colors.json';
 
 /** Tailwind reads the same file, so `text-plum` and `COLORS.plum` are one colour. */
@@ -9,9 +10,9 @@ export type Color = keyof typeof COLORS;
 const { white } = COLORS;
 
 export const PAPER_THEME: MD3Theme = {
-  ...MD3LightTheme,
+  ...PaperTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperTheme.colors,
     primary: COLORS.plum,
     primaryContainer: COLORS.ink,
     onPrimaryContainer: white,
