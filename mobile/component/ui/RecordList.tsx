@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { useAppSelector } from '../../store/hooks';
+import { useIsFirstSync } from '../../store/hooks';
 import { EmptyState } from './feedback/EmptyState';
 import { ErrorState } from './feedback/ErrorState';
 import type { Query } from './feedback/Loaded';
@@ -29,9 +29,7 @@ export function RecordList<Item extends { id: string }>({
 }: Props<Item>) {
   const { t } = useTranslation();
   const refreshControl = useRefresh();
-  const isFirstSync = useAppSelector(
-    ({ sync }) => sync.isSyncing && !sync.lastSyncedAt && !sync.failure,
-  );
+  const isFirstSync = useIsFirstSync();
   const items = useMemo(() => query.data?.pages.flat(), [query.data]);
 
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;

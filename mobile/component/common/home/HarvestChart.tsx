@@ -7,6 +7,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import type { Summary } from '../../../services/database/summary';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { EmptyCard } from './EmptyCard';
 import { scaleWeights } from './scale-weights';
 
 const BAR_HEIGHT = 64;
@@ -21,15 +22,7 @@ export function HarvestChart({ weeks }: Pick<Summary, 'weeks'>) {
   const highest = Math.max(...bars.map(({ value }) => value));
   const title = t('home.harvest', { weeks: weeks.length });
 
-  if (highest === 0) {
-    return (
-      <Card title={title}>
-        <Text variant="small" color="muted">
-          {t('home.noHarvest')}
-        </Text>
-      </Card>
-    );
-  }
+  if (highest === 0) return <EmptyCard title={title} text={t('home.noHarvest')} />;
 
   const spoken = bars.map(({ from, kg }) => `${format.date(from)}: ${format.kg(Math.round(kg))}`);
   const pitch = width / bars.length;
@@ -47,7 +40,8 @@ export function HarvestChart({ weeks }: Pick<Summary, 'weeks'>) {
           <BarChart
             data={bars.map(({ value }, index) => ({
               value,
-              frontColor: index === bars.length - 1 ? COLORS.durian : COLORS.plum,
+              frontColor:
+                COLORS[value === 0 ? 'line' : index === bars.length - 1 ? 'durian' : 'plum'],
               topLabelComponent: () => (
                 <Text variant="tag" color="muted" allowFontScaling={false} aria-hidden>
                   {format.number(value)}
@@ -57,6 +51,7 @@ export function HarvestChart({ weeks }: Pick<Summary, 'weeks'>) {
             width={width}
             height={BAR_HEIGHT}
             maxValue={highest}
+            minHeight={3}
             barWidth={pitch - BAR_GAP}
             spacing={BAR_GAP}
             initialSpacing={BAR_GAP / 2}

@@ -2,6 +2,7 @@ import { may } from '@runut/domain/account/permissions';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../app/context';
 import { useGo } from '../../../routes/useGo';
+import { useIsFirstSync } from '../../../store/hooks';
 import { useSummaryQuery } from '../../../store/summary';
 import { Body } from '../../ui/Body';
 import { Button } from '../../ui/Button';
@@ -24,7 +25,8 @@ export function HomeScreen() {
   const { role } = useUser();
   const isOfficer = may(role, 'inspect');
   const summary = useSummaryQuery(useToday());
-  const action = summary.data && mainAction(role, summary.data);
+  const isFirstSync = useIsFirstSync();
+  const action = !isFirstSync && summary.data && mainAction(role, summary.data);
   return (
     <Screen>
       <Body refreshControl={useRefresh()}>

@@ -10,6 +10,7 @@ import { QC_LOOKS } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { TONES } from '../../ui/tones';
+import { EmptyCard } from './EmptyCard';
 
 /** Shipments by QC status. Each status opens its list. */
 export function ShipmentsCard({ shipments }: Pick<Summary, 'shipments'>) {
@@ -18,17 +19,14 @@ export function ShipmentsCard({ shipments }: Pick<Summary, 'shipments'>) {
   const go = useGo();
   const list = may(useUser().role, 'seeShipments') ? 'Shipments' : 'Deliveries';
   const present = QC_STATUSES.filter((status) => status in shipments);
+  if (present.length === 0)
+    return <EmptyCard title={t(`home.${list}`)} text={t(`home.no${list}`)} />;
   return (
     <View className="gap-2">
       <Text role="heading" variant="strong">
         {t(`home.${list}`)}
       </Text>
       <View className="flex-row flex-wrap gap-1.5">
-        {present.length === 0 && (
-          <Text variant="small" color="muted">
-            {t(`home.no${list}`)}
-          </Text>
-        )}
         {present.map((qcStatus) => {
           const { icon, tone } = QC_LOOKS[qcStatus];
           const { ground, color } = TONES[tone];

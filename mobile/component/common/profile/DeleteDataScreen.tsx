@@ -34,6 +34,9 @@ export function DeleteDataScreen() {
   return (
     <Screen title={t('erasure.title')}>
       <Body>
+        {earlier.isError && !askedAt && (
+          <Notice tone="warn" icon="cloud-off-outline" text={t('erasure.needsServer')} />
+        )}
         <Text>{t('erasure.lead')}</Text>
         <Fates />
       </Body>
@@ -45,17 +48,12 @@ export function DeleteDataScreen() {
             text={t('erasure.sentBody')}
           />
         ) : (
-          <>
-            {earlier.isError && (
-              <Notice tone="warn" icon="cloud-off-outline" text={t('erasure.needsServer')} />
-            )}
-            <Button
-              kind="danger"
-              label={t('erasure.request')}
-              busy={request.busy}
-              onPress={request.run}
-            />
-          </>
+          <Button
+            kind="danger"
+            label={t('erasure.request')}
+            busy={request.busy}
+            onPress={request.run}
+          />
         )}
       </Footer>
     </Screen>
