@@ -23,7 +23,7 @@ test('the pictures in the docs', async ({ server, openPhone, page }) => {
   await as(undefined, (phone) => shoot(phone, 'sign-in', 'Contact your administrator'));
   await as(CAST.siti, shootGrower);
   const verifyUrl = await as(CAST.packer, shootPacker);
-  await as(CAST.officer, shootOfficer);
+  await as(CAST.officer, (phone) => shootOfficer(phone, verifyUrl));
   await strip('overview', ['home-operator', 'lot', 'review', 'labels', 'trace']);
 
   await page.setViewportSize(PHONE.viewport);

@@ -2,14 +2,17 @@ import { row } from '../support/grower';
 import { openShipment } from '../support/packer';
 import { shoot } from './album';
 
-export async function shootOfficer(phone) {
+export async function shootOfficer(phone, verifyUrl) {
   await shoot(phone, 'home-officer', 'Review shipments');
   await phone.tap(/Holds in force/);
   await shoot(phone, 'holds', 'Kutu putih');
   await phone.tap('Back');
-  await phone.set({ cameraPermission: 'granted' });
+  await phone.set({ cameraPermission: 'granted', qrText: verifyUrl });
   await phone.tab('Scan');
-  await shoot(phone, 'scan', 'Point the camera');
+  await phone.page.frameLocator('iframe').getByText('Kebun Lembah Hijau').waitFor();
+  await shoot(phone, 'scan', 'Trace this box');
+  await phone.set({ qrText: '' });
+  await phone.tap('Back');
 
   await openShipment(phone, 'TEMU9157344');
   await shoot(phone, 'review', 'findings in');
