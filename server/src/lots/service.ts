@@ -44,8 +44,9 @@ export async function changeLot(
     inShipment: await isInShipment(tx, lot.id),
     now: new Date(),
   });
-  const isRedated = edited.harvestDate !== lot.harvestDate;
-  return updateLot(tx, { ...edited, ...(isRedated && (await nextCode(tx, user, edited))) });
+  if (edited.harvestDate === lot.harvestDate) return updateLot(tx, edited);
+  await assertNotHeld(tx, [lot.id, lot.orchardId]);
+  return updateLot(tx, { ...edited, ...(await nextCode(tx, user, edited)) });
 }
 
 export async function removeLot(tx: Queryable, lot: Lot): Promise<Lot> {

@@ -37,6 +37,8 @@ export async function changeOrchard(
   edit: Partial<OrchardFields>,
 ): Promise<Orchard> {
   const edited = editOrchard(orchard, edit, { hasLots: await hasLots(tx, orchard.id) });
+  // A number that a held orchard gave up could be registered again, free of the hold.
+  if (edited.gaccRegNo !== orchard.gaccRegNo) await assertNotHeld(tx, [orchard.id]);
   if (SHOWN_ON_LOTS.some((field) => edited[field] !== orchard[field])) {
     await resendWhatShowsOrchard(tx, orchard.id);
   }

@@ -4,6 +4,8 @@ import { may } from '@runut/domain/account/permissions';
 import { assertRoomForPhoto, type Photo, type PhotoUpload } from '@runut/domain/photo/photo';
 import { Problem } from '@runut/domain/problem/problem';
 import type { Queryable } from '../database/database';
+import { assertNotHeld } from '../holds/queries';
+import { lots } from '../lots/queries';
 import { findEvenIfDeleted, orNotFound, read } from '../records/resource';
 import type { Change } from '../records/write';
 import { storeFile } from './files';
@@ -53,6 +55,8 @@ export async function removePhoto(tx: Queryable, user: User, id: string): Promis
   if (before.uploadState === 'done') {
     if (!may(user.role, 'grow')) throw new Problem('wrong_role');
     if (await hasGoneToQc(tx, lotId)) throw new Problem('photo_is_evidence');
+    const { orchardId } = await read(tx, lots, user, lotId);
+    await assertNotHeld(tx, [lotId, orchardId]);
   }
   return { before, after: await markDeleted(tx, id) };
 }

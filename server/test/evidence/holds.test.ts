@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { race } from '../race';
-import { addHouse, addLot, addShipment, pullAll } from '../records';
+import { addHouse, addLot, addPhoto, addShipment, pullAll } from '../records';
 import { startTestServer } from '../server';
 import { load, placeHold } from './steps';
 
@@ -35,6 +35,22 @@ test.each([
     await lift(hold);
     expect((await step(shipment)).status).toBeLessThan(300);
   }
+});
+
+test('a held orchard keeps its number, and its lots their codes and photos', async () => {
+  const lot = await addLot(grower);
+  const photo = await addPhoto(grower, lot.id);
+  const orchard = `/orchards/${lot.orchardId}`;
+  const attempts = [
+    () => grower.patch(orchard, { gaccRegNo: 'ID-RENUMBERED' }),
+    () => grower.patch(`/lots/${lot.id}`, { harvestDate: '2026-01-15' }),
+    () => grower.delete(`/photos/${photo.id}`),
+  ];
+  const hold = await placeHold(officer, 'orchard', lot.orchardId);
+  for (const attempt of attempts) expect((await attempt()).body.code).toBe('on_hold');
+  await grower.must('PATCH', orchard, { areaHa: 3, gaccRegNo: lot.gaccRegNo });
+  await lift(hold);
+  for (const attempt of attempts) expect((await attempt()).status).toBeLessThan(300);
 });
 
 test('the reach counts whole containers, and the boxes from the target', async () => {
