@@ -1,5 +1,6 @@
 import { finished, pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse } from 'csv-parse';
 import { FileRefusal } from './causes';
 import { isBlank, type Columns, type Row } from './columns';
@@ -23,7 +24,6 @@ async function split(bytes: Buffer, delimiter: string, maxRows: number, fromLine
   const parser = parse({
     delimiter,
     from_line: fromLine,
-    bom: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     ltrim: delimiter !== '\t',
     relax_quotes: true,
@@ -52,7 +52,9 @@ async function split(bytes: Buffer, delimiter: string, maxRows: number, fromLine
 }
 
 /** The file's filled rows. Its separator is the one under which the most headings are known. */
-export async function readCsv(bytes: Buffer, columns: Columns, maxRows: number): Promise<Row[]> {
+export async function readCsv(file: Buffer, columns: Columns, maxRows: number): Promise<Row[]> {
+  // Decoded first, because the parser trims and splits by the byte, which garbles UTF-16.
+  const bytes = Buffer.from(legacyHookDecode(file));
   let best = { separator: '', known: 0, rowNumber: 1 };
   for (const separator of SEPARATORS) {
     const top = await split(bytes.subarray(0, PIECE_BYTES), separator, maxRows);

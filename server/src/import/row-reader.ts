@@ -49,7 +49,7 @@ const excerptOf = (text: string) =>
 
 function damageTo(cell: Cell): ImportCause | undefined {
   if (cell instanceof Date) return { code: 'became_a_date' };
-  if (String(cell).includes('\ufffd')) return { code: 'not_utf8' };
+  if (/[\0\ufffd]/.test(String(cell))) return { code: 'not_utf8' };
   return FORMULA_ERROR.test(String(cell)) ? { code: 'formula_error' } : undefined;
 }
 

@@ -29,6 +29,8 @@ const OFFICE = [
   ';Jumlah;;;2,5;;;;;;',
 ].join('\r\n');
 
+const utf16 = (separator) => Buffer.from(`\ufeff${csvOf([HEADINGS, row()], separator)}`, 'utf16le');
+
 test.each([
   [
     'an ID number with a decimal point',
@@ -37,7 +39,9 @@ test.each([
   ['an ID number in thousands', csvOf([HEADINGS, row({ ownerIdNo: '9.208.015.507.800.001' })])],
   ['a clean CSV', csvOf([HEADINGS, row()])],
   ['an office’s CSV', `\ufeff${OFFICE}`],
-  ['Excel’s Unicode text', Buffer.from(`\ufeff${csvOf([HEADINGS, row()], '\t')}`, 'utf16le')],
+  ['Excel’s Unicode text', utf16('\t')],
+  ['UTF-16 with a space after each separator', utf16('; ')],
+  ['big-endian UTF-16', utf16('\t').swap16()],
   [
     'quoted cells in another order',
     csvOf(
@@ -99,7 +103,8 @@ test.each([
   [{ gaccRegNo: 'ID-TAKEN' }, 'B', 'duplicate_gacc', asCsv],
   [{ email: 'nobody@example.org' }, 'I', 'unknown_operator', asCsv],
   [{ email: 'officer@example.org' }, 'I', 'not_an_operator', asCsv],
-  [{ email: 'a\u0000@example.org' }, 'I', 'not_an_email', asCsv],
+  [{ email: 'a\u0000@example.org' }, 'I', 'not_utf8', asCsv],
+  [{ email: 'a\u0001@example.org' }, 'I', 'not_an_email', asCsv],
   [{ email: `${EMAIL};more` }, '', 'extra_cells', asCsv],
 ])('%o is refused in column %s as %s', async (change, letter, code, save) => {
   const { problems } = await read(
