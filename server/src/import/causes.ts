@@ -83,6 +83,10 @@ const IMPORT_PROBLEMS = {
     en: 'Enter latitude and longitude, such as -0.8123, 120.1765.',
     id: 'Masukkan lintang dan bujur, misalnya -0,8123; 120,1765.',
   },
+  outside_indonesia: {
+    en: 'Its coordinates, {{point}}, lie outside Indonesia. Check them before importing.',
+    id: 'Koordinatnya, {{point}}, berada di luar Indonesia. Periksa sebelum mengimpor.',
+  },
   repeated_row: {
     en: 'Row {{row}} has this too.',
     id: 'Sudah tercantum di baris {{row}}.',

@@ -5,9 +5,26 @@ import { MAX_TITLE_ROWS } from './limits';
 
 export interface Header {
   rowNumber: number;
+  /** The next row's number where the headings take two. */
+  lastRowNumber: number;
   /** Each column's heading as the file has it, and the field that it stands for, if any. */
   headings: { text: string; field: string | undefined }[];
   known: number;
+}
+
+const countFields = (headings: Header['headings']) =>
+  new Set(headings.flatMap(({ field }) => field ?? [])).size;
+
+/** Takes in a second row of headings, as where "Koordinat" spans "Lintang" and "Bujur". */
+function withSubheadings(top: Header, below: Header | undefined): Header {
+  const isRecord = below?.headings.some(({ text }) => text.includes('@'));
+  if (!below || below.known < 2 || isRecord) return top;
+  const headings = [...top.headings];
+  for (const [at, heading] of below.headings.entries()) {
+    const isNew = heading.field && top.headings.every(({ field }) => field !== heading.field);
+    if (isNew || !headings[at]) headings[at] = heading;
+  }
+  return { ...top, lastRowNumber: below.rowNumber, headings, known: countFields(headings) };
 }
 
 /** The row near the top that names the most columns. One name alone may be part of a title. */
@@ -19,10 +36,10 @@ export function findHeader(rows: Row[], columns: Columns): Header | undefined {
   const candidates = rows.slice(0, MAX_TITLE_ROWS + 1).map(({ number, cells }) => {
     const texts = cells.map((cell) => String(cell ?? '').trim());
     const headings = texts.map((text) => ({ text, field: fieldOf(text) }));
-    const known = new Set(headings.flatMap(({ field }) => field ?? [])).size;
-    return { rowNumber: number, headings, known };
+    return { rowNumber: number, lastRowNumber: number, headings, known: countFields(headings) };
   });
-  return candidates.filter(({ known }) => known > 1).sort((a, b) => b.known - a.known)[0];
+  const [best] = candidates.filter(({ known }) => known > 1).sort((a, b) => b.known - a.known);
+  return best && withSubheadings(best, candidates[candidates.indexOf(best) + 1]);
 }
 
 export function missingColumns(header: Header | undefined, columns: Columns): Column[] {

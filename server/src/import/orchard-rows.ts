@@ -1,4 +1,9 @@
-import { readCoordinate, readCoordinatePair } from '@runut/domain/input/coordinates';
+import {
+  isFarFromIndonesia,
+  readCoordinate,
+  readCoordinatePair,
+  writePoint,
+} from '@runut/domain/input/coordinates';
 import { readDecimal, typed, writeDecimal } from '@runut/domain/input/numbers';
 import { tidyCode } from '@runut/domain/input/text';
 import { COMMODITIES, COMMODITY_NAMES } from '@runut/domain/orchard/commodity';
@@ -88,6 +93,9 @@ export function readOrchard(row: RowReader, language: ConsoleLanguage) {
     ...pointOf(row),
   });
   if (!parsed) return undefined;
+  if (isFarFromIndonesia(parsed)) {
+    row.note('name', { code: 'outside_indonesia', params: { point: writePoint(parsed) } });
+  }
 
   try {
     return settleOrchard(parsed);

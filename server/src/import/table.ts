@@ -45,7 +45,7 @@ export async function readTable(
   const tables = sheets.flatMap(({ name, rows }) => {
     const header = findHeader(rows, columns);
     if (!header) return [];
-    const isRecord = (row: Row) => row.number > header.rowNumber && !isFurniture(row, header);
+    const isRecord = (row: Row) => row.number > header.lastRowNumber && !isFurniture(row, header);
     return { name, header, rows: rows.filter(isRecord) };
   });
   tables.sort((a, b) => b.header.known - a.header.known);

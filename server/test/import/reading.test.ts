@@ -52,6 +52,14 @@ test.each([
     'one column of coordinates',
     csvOf([HEADINGS.toSpliced(6, 2, 'Koordinat'), row().toSpliced(6, 2, '-0.8125, 120.175')], ';'),
   ],
+  ...[(rows) => csvOf(rows, ';'), xlsxOf].map((save) => [
+    'headings in two rows',
+    save([
+      HEADINGS.toSpliced(4, 4, 'Pemilik', null, 'Titik koordinat', null),
+      [null, null, null, '(ha)', 'Nama', 'NIK', 'Lintang', 'Bujur'],
+      row(),
+    ]),
+  ]),
   [
     'the API’s field names',
     csvOf([['name,gaccRegNo,commodity,areaHa,ownerName,ownerIdNo,lat,lng,operator_email'], row()]),
@@ -127,6 +135,15 @@ test('rows are numbered as the spreadsheet shows them, below a title of several 
 test('a problem quotes only the end of an ID number', async () => {
   const { problems } = await read(csvOf([HEADINGS, row({ ownerIdNo: '7208015507800001?' })]));
   expect(problems.listed).toMatchObject([{ value: '…0001?' }]);
+});
+
+test('the preview points out an orchard outside Indonesia', async () => {
+  const { notes } = await read(
+    csvOf([HEADINGS, row(), row({ gaccRegNo: 'ID-FAR', lng: 12.0175 })]),
+  );
+  expect(notes.listed).toMatchObject([
+    { row: 3, cause: { code: 'outside_indonesia', params: { point: '-0.812500, 12.017500' } } },
+  ]);
 });
 
 test('a note under the table is one problem, not one for each column', async () => {

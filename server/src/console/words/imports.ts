@@ -40,10 +40,7 @@ export const IMPORT_WORDS = {
   column: { en: 'Column', id: 'Kolom' },
   inFile: { en: 'In the file', id: 'Isi berkas' },
   remark: { en: 'Remark', id: 'Keterangan' },
-  differences: {
-    en: 'Differences that will not be imported',
-    id: 'Perbedaan yang tidak akan diimpor',
-  },
+  worthChecking: { en: 'Worth checking', id: 'Perlu diperiksa' },
   ignoredColumns: {
     en: 'Columns that are not read: {{columns}}',
     id: 'Kolom yang tidak dibaca: {{columns}}',
