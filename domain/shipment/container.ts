@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { tidyCode } from '../input/text';
+import { forbid, tidyCode } from '../input/text';
 import { refuse } from '../problem/validate';
 
 export const tidyContainerNo = (text: string): string => tidyCode(text).replace(/[ -]/g, '');
@@ -9,10 +9,9 @@ export const containerNo = z
   .string()
   .overwrite(tidyContainerNo)
   .min(1)
+  .superRefine(forbid(/[^A-Z0-9]/u))
   .superRefine((text, context) => {
-    const character = /[^A-Z0-9]/u.exec(text)?.[0];
-    if (character) refuse(context, { code: 'bad_character', params: { character } });
-    else if (!/^[A-Z]{4}\d{7}$/.test(text)) refuse(context, { code: 'container_format' });
+    if (!/^[A-Z]{4}\d{7}$/.test(text)) refuse(context, { code: 'container_format' });
   });
 
 // A character's value is its place here: ISO 6346 skips the multiples of 11.

@@ -60,6 +60,16 @@ test('check 8: container check digit', async ({ server, openPhone }) => {
   await phone.tap('Delete');
   await expect(phone.text('No shipments yet')).toBeVisible();
   await expect.poll(() => storedShipments(packer)).toEqual([]);
+
+  await phone.tab('Houses');
+  await phone.tap(/^PT Buah Nusantara/);
+  await phone.tap('Edit');
+  await phone.fill({ 'Contact name': 'Dewi Lestari' });
+  await phone.tap('Save packing house');
+  await expect(phone.text('Dewi Lestari')).toBeVisible();
+  await phone.tap('Delete packing house');
+  await phone.tap('Delete');
+  await expect(phone.text('No packing houses yet')).toBeVisible();
 });
 
 test('a container of 100 lots is filled in from one number', async ({ server, openPhone }) => {
