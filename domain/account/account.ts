@@ -56,6 +56,15 @@ export const passwordChange = z
     }
   });
 
+/** Only an administrator can reset a password, so a slip of the finger must not become one. */
+export const passwordTypedTwice = passwordChange
+  .safeExtend({ repeatedPassword: z.string() })
+  .superRefine((change, context) => {
+    if (change.repeatedPassword !== change.newPassword) {
+      refuse(context, { code: 'passwords_differ' }, ['repeatedPassword']);
+    }
+  });
+
 export const accountFields = z.object({
   email: typedEmail.pipe(z.email()),
   fullName: line(100),

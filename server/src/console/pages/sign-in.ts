@@ -1,4 +1,8 @@
-import { credentials, MIN_PASSWORD_LENGTH, passwordChange } from '@runut/domain/account/account';
+import {
+  credentials,
+  MIN_PASSWORD_LENGTH,
+  passwordTypedTwice,
+} from '@runut/domain/account/account';
 import { validate } from '@runut/domain/problem/validate';
 import { endSessionOf } from '../../auth/queries';
 import { changePassword, signIn } from '../../auth/service';
@@ -9,10 +13,7 @@ const HOME = { redirect: '/accounts' };
 
 const signInForm = () => ({ view: 'sign-in' });
 
-const passwordForm = (isMistyped = false) => ({
-  view: 'own-password',
-  data: { min: MIN_PASSWORD_LENGTH, isMistyped },
-});
+const passwordForm = () => ({ view: 'own-password', data: { min: MIN_PASSWORD_LENGTH } });
 
 export const signInPages = [
   page({ method: 'get', path: '/', access: 'sysadmin', handle: () => HOME }),
@@ -58,10 +59,7 @@ export const signInPages = [
     beforeOwnPassword: true,
     handle: ({ db, session, form, request, response }) =>
       submit(async () => {
-        const change = validate(passwordChange, form);
-        // A slip of the finger would lock out an only sysadmin.
-        if (form.repeatedPassword !== change.newPassword)
-          return { ...passwordForm(true), status: 400 };
+        const change = validate(passwordTypedTwice, form);
         const token = await changePassword(
           db,
           session.user,

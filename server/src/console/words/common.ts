@@ -46,7 +46,6 @@ export const COMMON_WORDS = {
   newPassword: { en: 'New password', id: 'Kata sandi baru' },
   repeatedPassword: { en: 'Repeat the new password', id: 'Ulangi kata sandi baru' },
   passwordHint: { en: 'At least {{min}} characters.', id: 'Sedikitnya {{min}} karakter.' },
-  mistyped: { en: 'This differs from the new password.', id: 'Tidak sama dengan kata sandi baru.' },
   notFound: { en: 'There is no such page', id: 'Halaman tidak ditemukan' },
   notFoundHelp: {
     en: 'The address may be mistyped, or the record may have been erased.',
