@@ -16,6 +16,8 @@ test('codes are tidied before their rule applies', () => {
 
 test('a refusal names its cause', () => {
   expect(refusal(gaccRegNo, 'ID_ST_0001')).toBe('“_” is not allowed here.');
+  expect(refusal(gaccRegNo, 'ID ST 0001')).toBe('A space is not allowed here.');
+  expect(refusal(ownerName, 'Andr\ufffd')).toBe('“\ufffd” is not allowed here.');
   expect(refusal(gaccRegNo, 'ID-1')).toBe('Use at least 6 characters.');
   expect(refusal(name, '  ')).toBe('Fill this in.');
   expect(refusal(name, 'Kebun ทุเรียน')).toBe('“ท” cannot be printed on a label.');

@@ -5,19 +5,22 @@ import { refuse } from '../problem/validate';
 // Zero-width and direction marks come along when text is pasted from a chat or a web page.
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const DASHES = /[\u2010-\u2015\u2212\u30fc\ufe58\ufe63\uff0d]/g;
-// Control characters and halves of a surrogate pair, which PostgreSQL refuses or mangles.
-const UNSTORABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
+// Control characters and halves of a surrogate pair, which PostgreSQL refuses or mangles, and the
+// mark that is left of a letter that was not sent as UTF-8.
+const UNSTORABLE = /(?![\n\t])[\p{Cc}\p{Cs}\ufffd]/u;
 
 /** A character as a message can show it: blank ones by their code point. */
 const spell = (character: string): string =>
-  character === ' ' || !/[\p{C}\p{Z}]/u.test(character)
-    ? character
-    : `U+${(character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0')}`;
+  /[\p{C}\p{Z}]/u.test(character)
+    ? `U+${(character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0')}`
+    : character;
 
-const forbid = (pattern: RegExp) => (text: string, context: z.RefinementCtx) => {
+export const forbid = (pattern: RegExp) => (text: string, context: z.RefinementCtx) => {
   const character = pattern.exec(text)?.[0];
-  if (character)
+  if (character === ' ') refuse(context, { code: 'has_space' });
+  else if (character) {
     refuse(context, { code: 'bad_character', params: { character: spell(character) } });
+  }
 };
 
 const tidyLine = (text: string): string =>

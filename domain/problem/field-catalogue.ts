@@ -62,6 +62,11 @@ export const FIELD_PROBLEMS = {
     id: '“{{character}}” tidak boleh dipakai di sini.',
     zh: '此处不能使用“{{character}}”。',
   },
+  has_space: {
+    en: 'A space is not allowed here.',
+    id: 'Spasi tidak boleh dipakai di sini.',
+    zh: '此处不能使用空格。',
+  },
   unprintable_character: {
     en: '“{{character}}” cannot be printed on a label.',
     id: '“{{character}}” tidak dapat dicetak pada label.',
@@ -91,6 +96,16 @@ export const FIELD_PROBLEMS = {
     en: 'Enter a date from 2000 to 2099 as YYYY-MM-DD.',
     id: 'Masukkan tanggal antara 2000 dan 2099 dengan format TTTT-BB-HH.',
     zh: '请按 YYYY-MM-DD 输入 2000 至 2099 年的日期。',
+  },
+  not_a_time: {
+    en: 'Give a date and time with its offset, such as 2026-09-15T06:30:12+08:00.',
+    id: 'Berikan tanggal dan waktu beserta zonanya, misalnya 2026-09-15T06:30:12+08:00.',
+    zh: '请提供带时区的日期和时间，例如 2026-09-15T06:30:12+08:00。',
+  },
+  not_an_id: {
+    en: 'This must be a record’s id, which is a UUID.',
+    id: 'Nilai ini harus berupa id data, yaitu UUID.',
+    zh: '该值必须是记录的 ID（UUID）。',
   },
   not_an_email: {
     en: 'Enter an email address.',

@@ -8,6 +8,13 @@ export function refuse(context: z.RefinementCtx, cause: Cause, path: PropertyKey
   context.addIssue({ code: 'custom', message: cause.code, params: cause, path });
 }
 
+const MISSED_FORMATS: Record<string, Cause['code']> = {
+  email: 'not_an_email',
+  date: 'not_a_date',
+  datetime: 'not_a_time',
+  guid: 'not_an_id',
+};
+
 function causeOf(issue: z.core.$ZodIssue): Cause {
   if (issue.code === 'custom') return issue.params as Cause;
   if ((issue.input ?? '') === '') return { code: 'required' };
@@ -29,8 +36,7 @@ function causeOf(issue: z.core.$ZodIssue): Cause {
     case 'invalid_value':
       return { code: 'not_an_option', params: { options: issue.values.join(', ') } };
     case 'invalid_format':
-      if (issue.format === 'email') return { code: 'not_an_email' };
-      return { code: issue.format === 'date' ? 'not_a_date' : 'invalid' };
+      return { code: MISSED_FORMATS[issue.format] ?? 'invalid' };
     default:
       return { code: 'invalid' };
   }

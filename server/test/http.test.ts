@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { Validator } from '@seriousme/openapi-schema-validator';
 import { afterAll, expect, test } from 'vitest';
 import { addLot, addOrchard } from './records';
-import { photoForm, sampleJpeg } from './samples';
+import { lotInput, photoForm, sampleJpeg, shipmentInput } from './samples';
 import { startTestServer } from './server';
 
 const server = await startTestServer();
@@ -67,4 +68,23 @@ test('another photo under a used key is refused, not taken for a repeat', async 
     );
   expect((await upload()).status).toBe(201);
   expect((await upload()).body.code).toBe('idempotency_key_reused');
+});
+
+test('a refusal names the field that a program got wrong, and how', async () => {
+  const [lot, jpeg] = [await addLot(grower), await sampleJpeg()];
+  const packer = await server.as('packhouse_admin');
+  const misnamed = new FormData();
+  misnamed.set('file', new Blob([jpeg]), 'photo.jpg');
+  const replies = await Promise.all([
+    grower.post(`/lots/${lot.id}/photos`, misnamed),
+    grower.post(`/lots/${lot.id}/photos`, photoForm(jpeg, { takenAt: '2026-09-15T06:30:00' })),
+    grower.post('/lots', lotInput(lot.gaccRegNo)),
+    packer.post('/shipments', shipmentInput(randomUUID(), [lot.id])),
+  ]);
+  expect(replies.map(({ body }) => body.fields)).toMatchObject([
+    { photo: { code: 'required' } },
+    { takenAt: { code: 'not_a_time' } },
+    { orchardId: { code: 'not_an_id' } },
+    { packingHouseId: { code: 'not_found' } },
+  ]);
 });

@@ -28,8 +28,10 @@ export function uploadReader({ field, maxBytes }: Upload) {
   const readParts = promisify(multer({ limits }).single(field));
   return (request: Request, response: Response) =>
     readParts(request, response).catch((error: unknown) => {
-      throw error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE'
-        ? new Problem('too_large', { params: { limit: maxBytes } })
-        : new Problem('unreadable_request');
+      const code = error instanceof multer.MulterError && error.code;
+      if (code === 'LIMIT_FILE_SIZE')
+        throw new Problem('too_large', { params: { limit: maxBytes } });
+      if (code !== 'LIMIT_UNEXPECTED_FILE') throw new Problem('unreadable_request');
+      throw new Problem('invalid_input', { fields: { [field]: { code: 'required' } } });
     });
 }

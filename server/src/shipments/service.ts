@@ -19,6 +19,13 @@ import { lock, read, softDelete } from '../records/resource';
 import { insertShipment, replaceLoads, updateShipment } from './queries';
 import { shipments } from './resources';
 
+/** Its refusal names the field, or it would read as if the shipment were missing. */
+const lockHouse = (tx: Queryable, user: User, id: string) =>
+  lock(tx, packingHouses, user, id).catch((error: unknown) => {
+    const isMissing = error instanceof Problem && error.code === 'not_found';
+    throw isMissing ? Problem.at('packingHouseId', 'not_found') : error;
+  });
+
 /** Puts the lots in the shipment and reads it back. Each must be in its region and the packer's. */
 async function load(
   tx: Queryable,
@@ -47,7 +54,7 @@ export async function createShipment(
   user: User,
   { id = randomUUID(), ...fields }: ShipmentCreate,
 ): Promise<Shipment> {
-  const house = await lock(tx, packingHouses, user, fields.packingHouseId);
+  const house = await lockHouse(tx, user, fields.packingHouseId);
   const shortId = shortIdFrom(randomBytes(SHIPMENT_SHORT_ID_LENGTH));
   await insertShipment(tx, house, { ...fields, id, shortId });
   return load(tx, user, { id, lots: fields.lots, regionCode: house.regionCode });
@@ -61,7 +68,7 @@ export async function changeShipment(
 ): Promise<Shipment> {
   assertEditable(shipment.qcStatus);
   const edited = { ...shipment, ...edit };
-  const house = await lock(tx, packingHouses, user, edited.packingHouseId);
+  const house = await lockHouse(tx, user, edited.packingHouseId);
   if (house.regionCode !== shipment.regionCode)
     throw Problem.at('packingHouseId', 'lot_unavailable');
   await updateShipment(tx, edited);
