@@ -23,7 +23,7 @@ export interface Write {
   idempotencyKey: string;
 }
 
-export interface PhotoFile {
+interface PhotoFile {
   id: string;
   lotId: string;
   stamp: PhotoStamp;

@@ -22,6 +22,8 @@ export interface NewEntry extends Write {
   isInDoubt?: boolean;
   /** A create that the server may already have with other values, and would then not act on. */
   isRecreate?: boolean;
+  /** A deletion of what the server last said it has. "Not found" may then mean "no longer yours". */
+  isOfLiveRecord?: boolean;
 }
 
 export interface Entry extends NewEntry {

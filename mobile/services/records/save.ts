@@ -18,7 +18,7 @@ import type { Random } from '../device/random';
 import type { Session } from '../session/session';
 import { discard, withDependents } from '../sync/discard';
 import { withEdits } from '../sync/merge';
-import { enqueue } from '../sync/overlay';
+import { enqueue, serverCopyOf } from '../sync/overlay';
 import { EDIT_CLASH } from '../sync/send';
 
 export async function requireRecord<Kind extends FeedKind>(db: Reader, kind: Kind, id: string) {
@@ -103,6 +103,8 @@ export const save = (
       if (step.action === 'delete' && !(await findRecord(tx, step.kind, step.recordId)))
         return undefined;
       const entry = newEntry(random, step);
+      if (step.action === 'delete')
+        entry.isOfLiveRecord = (await serverCopyOf(tx, step.kind, step.recordId)) !== null;
       return { entry, canTakeBack: await queue(tx, random, entry) };
     });
     if (!queued) return;

@@ -12,6 +12,10 @@ export async function takeDeletions(
   ids: readonly string[],
 ): Promise<void> {
   if (ids.length === 0) return;
+  await tx.run(
+    `UPDATE outbox SET entry = json_remove(entry, '$.isOfLiveRecord') WHERE record_id ${AMONG}`,
+    [JSON.stringify(ids)],
+  );
   await takeFromServer(tx, kind, [], ids);
   if (kind === 'photos') await markWithdrawn(tx, ids);
   if (kind !== 'lots') return;

@@ -103,7 +103,7 @@ export async function send(link: Link, queued: Entry): Promise<Outcome> {
     return 'accepted';
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    if (action === 'delete' && error.failure.code === 'not_found') {
+    if (action === 'delete' && error.failure.code === 'not_found' && !entry.isOfLiveRecord) {
       await db.write((tx) => acceptDeletion(tx, entry));
       return 'accepted';
     }

@@ -25,10 +25,10 @@ function secondChances({ reset, changed, deleted }: FeedPage): (entry: Entry) =>
     const { action, body, failure } = entry;
     // Not a deletion, submit or decision, which the user may no longer want.
     if (reset && (action === 'create' || action === 'edit')) return true;
+    if (action === 'delete' && gone.has(entry.recordId)) return true;
     if (failure?.code === 'not_found') return recordsOf(entry).some((id) => arrived.has(id));
-    if (failure?.code === 'lot_unavailable')
-      return ((body.lots ?? []) as Load[]).some(({ lotId }) => arrived.has(lotId));
-    return action === 'delete' && gone.has(entry.recordId);
+    const loads = (failure?.code === 'lot_unavailable' && body.lots) || [];
+    return (loads as Load[]).some(({ lotId }) => arrived.has(lotId));
   };
 }
 

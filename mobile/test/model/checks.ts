@@ -1,8 +1,13 @@
+import { PROBLEMS } from '@runut/domain/problem/catalogue';
 import { pullAll } from '@runut/server/test/records';
 import { expect } from 'vitest';
 import { listEntries } from '../../services/database/outbox';
 import { TABLES } from '../../services/database/records';
+import { EDIT_CLASH } from '../../services/sync/send';
 import { carries, MARKED } from './ledger';
+
+const isForTheUser = ({ code }) =>
+  code === EDIT_CLASH || [403, 404, 409, 422].includes(PROBLEMS[code]?.status);
 
 export const readAudit = (server) =>
   server.query(`SELECT id AS number, record_id AS id, action, changes FROM audit_log ORDER BY 1`);
@@ -46,6 +51,9 @@ export async function expectNothingLost({
       queue.filter(({ state }) => state !== 'failed' && state !== 'heldBack'),
       `${phone.name} is stuck`,
     ).toEqual([]);
+
+    for (const { failure } of outbox.filter((entry) => entry.failure))
+      expect(failure, 'failed without a refusal').toSatisfy(isForTheUser);
 
     // After a restore, either of a user's phones may send a value again.
     const witnesses = wasRestored ? phones : [phone];

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 import { photoUri } from '../../services/records/photo-source';
+import { removePhoto } from '../../services/records/photos';
 import { decideShipment, submitShipment } from '../../services/records/shipments';
 import { createFakeServer } from '../fake/server';
 import { usePhones } from '../support/phones';
@@ -61,6 +62,18 @@ test('a change of region takes others’ records and photos off the phone, and k
   expect(await office.queue()).toMatchObject([
     { action: 'decide', state: 'failed', canOpen: false },
   ]);
+});
+
+test('a withdrawal that is not found only because the officer has moved is not taken as done', async () => {
+  await takePhoto(phone, await saveLot(phone, orchard), new Uint8Array(10));
+  await phone.rest();
+  const officer = server.as('officer');
+  const office = await openPhone(server, officer);
+  await office.setOnline(false);
+  await removePhoto(office.session, (await office.all('photos'))[0]);
+  server.changeAccount(officer.user, { regionCode: 'BA' });
+  await office.setOnline(true);
+  expect(await office.states()).toEqual(['not_found']);
 });
 
 test('unsent work outlasts a change of role, and is sent when the role comes back', async () => {
