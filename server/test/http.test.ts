@@ -88,3 +88,10 @@ test('a refusal names the field that a program got wrong, and how', async () => 
     { packingHouseId: { code: 'not_found' } },
   ]);
 });
+
+test('null leaves a field out of a create, and clears one in an edit', async () => {
+  const lot = await addLot(grower, { id: null, notes: null });
+  expect(lot.notes).toBe('');
+  const orchard = await grower.must('PATCH', `/orchards/${lot.orchardId}`, { accuracyM: null });
+  expect(orchard.accuracyM).toBeNull();
+});

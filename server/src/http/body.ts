@@ -23,6 +23,12 @@ export interface Upload {
 // Whatever type the caller named: a body left unread would make an edit succeed and change nothing.
 export const readJson = promisify(express.json({ limit: MAX_JSON_BYTES, type: () => true }));
 
+/** Many programs send an unset field as null. Only in an edit does null say something else. */
+export function fieldsSent({ method, body = {} }: { method: string; body?: object }): object {
+  if (method === 'PATCH' || Array.isArray(body)) return body;
+  return Object.fromEntries(Object.entries(body).filter(([, value]) => value !== null));
+}
+
 export function uploadReader({ field, maxBytes }: Upload) {
   const limits = { ...FORM_LIMITS, fileSize: maxBytes };
   const readParts = promisify(multer({ limits }).single(field));

@@ -8,7 +8,7 @@ import type { Express, Request, RequestHandler } from 'express';
 import { findUserByToken } from '../auth/queries';
 import type { Context } from '../context';
 import { orNotFound } from '../records/resource';
-import { readJson, uploadReader } from './body';
+import { fieldsSent, readJson, uploadReader } from './body';
 import { readIdempotency } from './idempotency';
 import type { Route } from './route';
 
@@ -35,7 +35,7 @@ function handlerFor(context: Context, route: Route): RequestHandler {
     response.locals.userId = user?.id;
     const id = 'id' in request.params ? orNotFound(recordId.safeParse(request.params.id).data) : '';
     if (route.body) await readBody(request, response);
-    const body = route.body && validate(route.body, request.body ?? {});
+    const body = route.body && validate(route.body, fieldsSent(request));
     const query = route.query && validate(route.query, request.query);
     const idempotency = route.method === 'get' ? undefined : readIdempotency(request, body);
 
