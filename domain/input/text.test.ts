@@ -19,6 +19,7 @@ test('a refusal names its cause', () => {
   expect(refusal(gaccRegNo, 'ID ST 0001')).toBe('A space is not allowed here.');
   expect(refusal(ownerName, 'Andr\ufffd')).toBe('“\ufffd” is not allowed here.');
   expect(refusal(gaccRegNo, 'ID-1')).toBe('Use at least 6 characters.');
+  expect(refusal(packingHouseFields.shape.addressText, '\u200b\n')).toBe('Fill this in.');
   expect(refusal(name, '  ')).toBe('Fill this in.');
   expect(refusal(name, 'Kebun ทุเรียน')).toBe('“ท” cannot be printed on a label.');
   expect(refusal(ownerName, 'Siti\u0000')).toBe('“U+0000” is not allowed here.');

@@ -40,7 +40,7 @@ export const line = (max: number) => optionalLine(max).min(1);
 export const paragraph = (max: number) =>
   z
     .string()
-    .overwrite((text) => text.replace(/\r\n?/g, '\n').trim())
+    .overwrite((text) => text.replace(INVISIBLE, '').replace(/\r\n?/g, '\n').trim())
     .max(max)
     .superRefine(forbid(UNSTORABLE));
 
