@@ -6,7 +6,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Queryable } from '../database/database';
 import { when } from '../database/fragments';
-import { readCursor, toPage, type PageQuery } from '../records/cursor';
+import { cursorTime, readCursor, toPage, type PageQuery } from '../records/cursor';
 import type { Changes } from './changes';
 
 export interface TrailEntry {
@@ -82,7 +82,7 @@ const NAMES = sql`
     SELECT id, name FROM orchards WHERE id = ${idsIn(sql`'orchardId'`)}
     UNION ALL SELECT id, name FROM packing_houses WHERE id = ${idsIn(sql`'packingHouseId'`)}) named`;
 
-const position = z.tuple([z.iso.datetime({ precision: 3 }).startsWith('2'), z.int()]);
+const position = z.tuple([cursorTime, z.int()]);
 
 /** A page of the trail, newest first. */
 export async function listTrail(db: Queryable, filter: TrailFilter, { cursor, limit }: PageQuery) {

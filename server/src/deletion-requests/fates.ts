@@ -1,14 +1,12 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Queryable } from '../database/database';
+import { isHeld } from '../holds/queries';
 
 export const RECORD_TABLES = ['orchards', 'lots', 'photos', 'packing_houses', 'shipments'] as const;
 export type RecordTable = (typeof RECORD_TABLES)[number];
 
 /** A record goes, or stays because a shipment uses it or a hold covers it. */
 type Fate = 'goes' | 'shipped' | 'held';
-
-const isHeld = (id: Sql) =>
-  sql`EXISTS (SELECT FROM holds WHERE target_id = ${id} AND lifted_at IS NULL)`;
 
 /**
  * What erasing a person does to each of their records, deleted ones included. Both the preview and
@@ -18,11 +16,11 @@ const fatesOf = (userId: string) => sql`
   WITH shipment AS (
     SELECT id, packing_house_id, container_no AS name, deleted_at,
            CASE WHEN qc_status <> 'draft' AND deleted_at IS NULL THEN 'shipped'
-                WHEN ${isHeld(sql`shipments.id`)} THEN 'held' ELSE 'goes' END AS fate
+                WHEN ${isHeld(sql`ARRAY[shipments.id]`)} THEN 'held' ELSE 'goes' END AS fate
     FROM shipments WHERE admin_user_id = ${userId}
   ), house AS (
     SELECT house.id, house.name, house.deleted_at,
-           greatest(max(shipment.fate), CASE WHEN ${isHeld(sql`house.id`)} THEN 'held' END, 'goes') AS fate
+           greatest(max(shipment.fate), CASE WHEN ${isHeld(sql`ARRAY[house.id]`)} THEN 'held' END, 'goes') AS fate
     FROM packing_houses house LEFT JOIN shipment ON shipment.packing_house_id = house.id
     WHERE house.admin_user_id = ${userId} GROUP BY house.id
   ), lot AS (
@@ -32,12 +30,12 @@ const fatesOf = (userId: string) => sql`
                   WHERE line.lot_id = lots.id AND line.deleted_at IS NULL
                     AND line.shipment_id NOT IN (SELECT id FROM shipment WHERE fate = 'goes')
                 ) THEN 'shipped'
-                WHEN ${isHeld(sql`lots.id`)} OR ${isHeld(sql`lots.orchard_id`)} THEN 'held'
+                WHEN ${isHeld(sql`ARRAY[lots.id, lots.orchard_id]`)} THEN 'held'
                 ELSE 'goes' END AS fate
     FROM lots WHERE created_by = ${userId}
   ), orchard AS (
     SELECT orchards.id, orchards.name, orchards.deleted_at,
-           greatest(max(lot.fate), CASE WHEN ${isHeld(sql`orchards.id`)} THEN 'held' END, 'goes') AS fate
+           greatest(max(lot.fate), CASE WHEN ${isHeld(sql`ARRAY[orchards.id]`)} THEN 'held' END, 'goes') AS fate
     FROM orchards LEFT JOIN lot ON lot.orchard_id = orchards.id
     WHERE owner_user_id = ${userId} GROUP BY orchards.id
   ), photo AS (

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { z } from 'zod';
 import type { Queryable } from '../database/database';
 import { when } from '../database/fragments';
-import { readCursor, toPage, type PageQuery } from '../records/cursor';
+import { cursorTime, readCursor, toPage, type PageQuery } from '../records/cursor';
 
 /** A request as a sysadmin sees it. The name and email are gone once it is done. */
 type FiledRequest = DeletionRequest &
@@ -19,7 +19,7 @@ const REQUESTS = sql`
          region_code AS "regionCode"
   FROM deletion_requests request JOIN users ON users.id = user_id`;
 
-const position = z.tuple([z.iso.datetime({ precision: 3 }).startsWith('2'), recordId]);
+const position = z.tuple([cursorTime, recordId]);
 
 /** Open requests, the longest waiting first; or completed ones, the newest first. */
 export async function listRequests(

@@ -4,6 +4,9 @@ import { z } from 'zod';
 
 export const cursorText = z.string().max(8000).optional();
 
+/** A time in a cursor. PostgreSQL throws on some that are valid ISO 8601, such as the year 0. */
+export const cursorTime = z.iso.datetime({ precision: 3 }).startsWith('2');
+
 export const pageQuery = z.object({
   cursor: cursorText,
   limit: z.coerce.number().int().min(1).max(200).default(100),

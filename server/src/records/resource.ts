@@ -5,7 +5,7 @@ import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Queryable } from '../database/database';
 import { NEXT_VERSION, when } from '../database/fragments';
-import { readCursor, toPage, type PageQuery } from './cursor';
+import { cursorTime, readCursor, toPage, type PageQuery } from './cursor';
 
 export interface Stored {
   id: string;
@@ -92,7 +92,7 @@ export async function softDelete<Item extends Stored>(
   return { ...item, ...deleted };
 }
 
-const listPosition = z.tuple([z.iso.datetime({ precision: 3 }).startsWith('2'), recordId]);
+const listPosition = z.tuple([cursorTime, recordId]);
 
 /** A page of records, newest first. `filter` is further `AND` conditions. */
 export async function list<Item extends Stored>(
