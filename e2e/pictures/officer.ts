@@ -17,6 +17,7 @@ export async function shootOfficer(phone, verifyUrl) {
   await openShipment(phone, 'TEMU9157344');
   await shoot(phone, 'review', 'findings in');
   await phone.tap('Pass');
+  await phone.button('Pass shipment').click({ trial: true });
   await shoot(phone, 'review-pass', 'A pass is final');
   await phone.page.reload();
 

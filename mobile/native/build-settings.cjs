@@ -1,7 +1,9 @@
 const { URL } = require('node:url');
 const { z } = require('zod');
 
-const optional = (rule) => z.preprocess((text) => text || undefined, rule);
+const APP_ID = /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/;
+
+const matching = (pattern, error) => z.string().regex(pattern, error);
 
 function address(isDevelopment) {
   const error = isDevelopment
@@ -18,31 +20,17 @@ exports.readBuildSettings = function (variables) {
   const isDevelopment = variables.APP_VARIANT === 'development';
   const { data, error } = z
     .object({
-      APP_VARIANT: optional(
-        z.enum(['release', 'development'], 'must be release or development').optional(),
-      ),
+      APP_VARIANT: z.enum(['release', 'development'], 'must be release or development').optional(),
       API_URL: address(isDevelopment).transform((text) => text.replace(/\/+$/, '')),
-      VERIFY_BASE_URL: optional(address(isDevelopment).optional()),
-      GOOGLE_MAPS_API_KEY: optional(
-        z
-          .string()
-          .regex(/^[\w-]+$/, 'must hold only letters, digits, - and _')
-          .optional(),
-      ),
-      APP_ID: optional(
-        z
-          .string()
-          .regex(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/, 'must look like id.runut.app')
-          .default('id.runut.app'),
-      ),
-      BUILD_NUMBER: optional(
-        z
-          .string()
-          .regex(/^[1-9]\d{0,8}$/, 'must be a whole number from 1')
-          .default('1'),
-      ),
+      VERIFY_BASE_URL: address(isDevelopment).optional(),
+      GOOGLE_MAPS_API_KEY: matching(
+        /^[\w-]+$/,
+        'must hold only letters, digits, - and _',
+      ).optional(),
+      APP_ID: matching(APP_ID, 'must look like id.runut.app').default('id.runut.app'),
+      BUILD_NUMBER: matching(/^[1-9]\d{0,8}$/, 'must be a whole number from 1').default('1'),
     })
-    .safeParse(variables);
+    .safeParse(Object.fromEntries(Object.entries(variables).filter(([, text]) => text !== '')));
 
   if (error) {
     const faults = error.issues.map(({ path, message }) => `  ${path[0]} ${message}`);

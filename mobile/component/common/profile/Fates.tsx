@@ -27,6 +27,7 @@ const FATES = [
       { key: 'decisions', who: 'inspect' },
       { key: 'holds', who: 'inspect' },
       { key: 'labels', who: 'useApp' },
+      { key: 'phoneCopy', who: 'useApp' },
     ],
   },
 ] as const;

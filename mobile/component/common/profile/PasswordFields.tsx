@@ -29,11 +29,11 @@ export function PasswordFields({ form, currentLabel }: Props) {
         autoComplete="new-password"
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('repeated')}
+        onSubmitEditing={() => form.setFocus('repeatedPassword')}
       />
       <PasswordField
         control={form.control}
-        name="repeated"
+        name="repeatedPassword"
         label={t('password.repeat')}
         autoComplete="new-password"
         enterKeyHint="done"
