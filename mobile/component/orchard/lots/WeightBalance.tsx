@@ -1,4 +1,3 @@
-import { sumKg } from '@runut/domain/input/weight';
 import { unclaimedKg, type Lot } from '@runut/domain/lot/lot';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,17 +19,11 @@ function Amount({ label, kg, color }: { label: string; kg: number; color?: Color
   );
 }
 
-interface Props {
-  lot: Pick<Lot, 'estWeightKg' | 'claimedKg'>;
-  /** What a shipment that is not yet submitted would claim on top. */
-  addedKg?: number;
-}
-
 /** Kilograms harvested, claimed by shipments, and left. */
-export function WeightBalance({ lot: { estWeightKg, ...lot }, addedKg = 0 }: Props) {
+export function WeightBalance({ lot }: { lot: Pick<Lot, 'estWeightKg' | 'claimedKg'> }) {
   const { t } = useTranslation();
-  const claimedKg = sumKg([lot.claimedKg, addedKg]);
-  const leftKg = unclaimedKg({ estWeightKg, claimedKg });
+  const { estWeightKg, claimedKg } = lot;
+  const leftKg = unclaimedKg(lot);
   const share = (kg: number) => `${(100 * kg) / Math.max(estWeightKg, claimedKg)}%` as const;
   return (
     <View className="gap-2">
