@@ -125,3 +125,18 @@ test('an officer reads an orchard and withdraws a lost photo', async ({ server, 
     .poll(() => grower.must('GET', `/lots/${lot.id}/photos`))
     .toMatchObject({ items: [{ id: arrived.id }] });
 });
+
+test('a held lot keeps its photos', async ({ server, openPhone }) => {
+  const { grower, officer } = await server.team();
+  const lot = await addLot(grower);
+  await addPhoto(grower, lot.id);
+  const hold = { targetKind: 'orchard', targetId: lot.orchardId, reason: 'Fruit fly' };
+  await officer.must('POST', '/holds', hold);
+  const phone = await openPhone(grower);
+
+  await phone.tab('Lots');
+  await row(phone, lot.lotCode).click();
+  await row(phone, 'Photo 1 of 1').click();
+  await expect(phone.text('A quarantine hold covers this.')).toBeVisible();
+  await expect(phone.button('Delete photo')).toHaveCount(0);
+});

@@ -5,6 +5,8 @@ import { useFormat } from '../../../i18n/useFormat';
 import type { LotPhoto } from '../../../services/database/photos';
 import { removePhoto } from '../../../services/records/photos';
 import { useLotDeliveriesQuery } from '../../../store/lots';
+import { useLotQuery } from '../../../store/records';
+import { useStandingHolds } from '../../quarantine/holds/useStandingHolds';
 import { DeleteButton } from '../../ui/DeleteButton';
 import { Text } from '../../ui/Text';
 
@@ -15,13 +17,16 @@ export function RemovePhotoButton({ photo }: { photo: LotPhoto }) {
   const session = useSession();
   const { role } = useUser();
   const { data: deliveries = [] } = useLotDeliveriesQuery(photo.lotId);
+  const { data: lot } = useLotQuery(photo.lotId);
+  const isHeld = useStandingHolds(lot ? [lot.id, lot.orchardId] : []).length > 0;
+  const isEvidence = deliveries.some(({ qcStatus }) => qcStatus !== 'draft');
   const action = photo.stamp ? 'delete' : 'withdraw';
 
   if (!may(role, photo.stamp ? 'grow' : 'removePhoto')) return null;
-  if (photo.uploadState === 'done' && deliveries.some(({ qcStatus }) => qcStatus !== 'draft')) {
+  if (photo.uploadState === 'done' && (isEvidence || isHeld)) {
     return (
       <Text variant="small" color="night-muted" className="text-center">
-        {format.failure({ code: 'photo_is_evidence' })}
+        {format.failure({ code: isEvidence ? 'photo_is_evidence' : 'on_hold' })}
       </Text>
     );
   }
