@@ -5,6 +5,8 @@ import { fail, isDeadlock } from './errors';
 /** Somewhere to run SQL: the pool, or one transaction. */
 export interface Queryable {
   all<Row>(query: Sql): Promise<Row[]>;
+  /** `all`, planned afresh for its values: a rare word and a common one want different indexes. */
+  search<Row>(query: Sql): Promise<Row[]>;
   first<Row>(query: Sql): Promise<Row | undefined>;
   /** For a statement that always yields a row. */
   one<Row>(query: Sql): Promise<Row>;
@@ -46,12 +48,12 @@ function nameOf(text: string): string {
 }
 
 function queryable(client: pg.Pool | pg.PoolClient): Queryable {
-  async function all<Row>({ text, values }: Sql): Promise<Row[]> {
-    const result = await client.query({ name: nameOf(text), text, values }).catch(fail);
-    return result.rows as Row[];
-  }
+  const rowsOf = <Row>(query: pg.QueryConfig) =>
+    client.query(query).then(({ rows }) => rows as Row[], fail);
+  const all = <Row>({ text, values }: Sql) => rowsOf<Row>({ name: nameOf(text), text, values });
   return {
     all,
+    search: ({ text, values }) => rowsOf({ text, values }),
     first: async <Row>(query: Sql) => (await all<Row>(query))[0],
     exists: async (query) => (await all(query)).length > 0,
     async run(query) {

@@ -8,6 +8,7 @@ import {
 import { readTraceText } from '@runut/domain/evidence/trace-text';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../database/database';
+import { containing } from '../database/fragments';
 import { lots } from '../lots/queries';
 import { orchards } from '../orchards/queries';
 import { orNotFound, visibleTo } from '../records/resource';
@@ -55,12 +56,14 @@ function* searches(user: User, text: string): Generator<Sql[]> {
               WHERE bare(frozen_gacc_reg_no) = ${bare}))`,
     ];
   }
-  yield [sql`${STARTS.orchard(user)} AND strpos(lower(name), lower(${text})) > 0`];
+  yield [sql`${STARTS.orchard(user)} AND name ILIKE ${containing(text)}`];
 }
 
 export async function findStarts(db: Queryable, user: User, text: string): Promise<TraceMatches> {
   const run = (search: Sql) =>
-    db.all<TraceMatch>(sql`${search} ORDER BY date DESC, name, id LIMIT ${MAX_TRACE_MATCHES + 1}`);
+    db.search<TraceMatch>(
+      sql`${search} ORDER BY date DESC, name, id LIMIT ${MAX_TRACE_MATCHES + 1}`,
+    );
   let found: TraceMatch[] = [];
   for (const together of searches(user, text)) {
     found = (await Promise.all(together.map(run))).flat();

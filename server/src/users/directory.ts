@@ -5,7 +5,7 @@ import { recordId } from '@runut/domain/record';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 import type { Queryable } from '../database/database';
-import { when } from '../database/fragments';
+import { containing, when } from '../database/fragments';
 import { readCursor, toPage, type PageQuery } from '../records/cursor';
 import { USER_COLUMNS } from './queries';
 
@@ -27,7 +27,15 @@ const STATUSES = {
 
 const position = z.tuple([optionalLine(100), recordId]);
 
-const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+function hasWords(search: string) {
+  const text = sql`full_name || ' ' || email`;
+  const patterns = search
+    .split(' ')
+    .map(containing)
+    .sort((a, b) => b.length - a.length);
+  // An index cannot serve ALL, so it is given the longest word by itself.
+  return sql`AND ${text} ILIKE ${patterns[0]} AND ${text} ILIKE ALL(${patterns.slice(1)})`;
+}
 
 /** Accounts by name. Each word of the search must occur in the name or the email. */
 export async function listAccounts(
@@ -35,10 +43,9 @@ export async function listAccounts(
   filter: z.output<typeof accountFilter>,
   { cursor, limit }: PageQuery,
 ) {
-  const words = filter.search?.split(' ').map(containing);
-  const rows = await db.all<User>(sql`
+  const rows = await db.search<User>(sql`
     ${ACCOUNTS}
-    ${when(words, (patterns) => sql`AND full_name || ' ' || email ILIKE ALL(${patterns})`)}
+    ${when(filter.search, hasWords)}
     ${when(filter.role, (role) => sql`AND role = ${role}`)}
     ${when(filter.regionCode, (region) => sql`AND region_code = ${region}`)}
     ${when(filter.status, (status) => STATUSES[status])}
