@@ -59,6 +59,6 @@ export function photoForm(bytes: Uint8Array, more = {}) {
   const form = new FormData();
   const fields = { takenAt: new Date().toISOString(), ...PLACE, ...more };
   for (const [name, value] of Object.entries(fields)) form.set(name, String(value));
-  form.set('photo', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
+  form.set('photo', new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }), 'photo.jpg');
   return form;
 }
