@@ -10,15 +10,25 @@ const pathOf = (name) => fileURLToPath(new URL(`../../docs/pictures/${name}.png`
 
 export const keep = (name, image) => image.png({ palette: true, dither: 0 }).toFile(pathOf(name));
 
-/** Takes the picture once `words` are on the screen and nothing on it moves any more. */
+/** Takes the picture once `words` are on the screen and nothing but a clock moves any more. */
 export async function shoot({ page, text }, name, words) {
   await expect(text(words)).toBeVisible();
+  const mask = [page.getByText(/\d\d:\d\d:\d\d/)];
   let last = Buffer.of();
   await expect
-    .poll(async () => last.equals((last = await page.screenshot())), { intervals: [400] })
+    .poll(async () => last.equals((last = await page.screenshot({ mask }))), {
+      intervals: [400],
+      timeout: 60_000,
+    })
     .toBe(true);
-  await keep(name, sharp(last));
+  await keep(name, sharp(await page.screenshot()));
 }
+
+export const photosShown = ({ page }, count) =>
+  page
+    .locator('img')
+    .nth(count - 1)
+    .waitFor({ state: 'attached' });
 
 export const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView());
 

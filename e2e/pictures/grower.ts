@@ -1,5 +1,5 @@
 import { ALLOWED, recordLot, row, takePhoto } from '../support/grower';
-import { scrollTo, shoot } from './album';
+import { photosShown, scrollTo, shoot } from './album';
 
 export async function shootGrower(phone) {
   await shoot(phone, 'home-operator', 'This week');
@@ -28,6 +28,7 @@ export async function shootGrower(phone) {
   await phone.tab('Lots');
   await shoot(phone, 'lots', '3 photos');
   await row(phone, '3 photos').click();
+  await photosShown(phone, 3);
   await shoot(phone, 'lot', 'Weight balance');
   await phone.tap('Add photo');
   await shoot(phone, 'photo-capture', '±8 m');

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { openShipment } from '../support/packer';
 import { readPdf } from '../support/pdf';
-import { keep, scrollTo, shoot } from './album';
+import { keep, photosShown, scrollTo, shoot } from './album';
 
 /** Gives the address in the QR code of the label that it exports. */
 export async function shootPacker(phone) {
@@ -22,6 +22,7 @@ export async function shootPacker(phone) {
   await phone.page.reload();
 
   await openShipment(phone, 'CSQU3054383');
+  await photosShown(phone, 3);
   await shoot(phone, 'shipment', 'Passed QC');
   await phone.tap('Labels');
   await shoot(phone, 'labels', 'Serials issued');

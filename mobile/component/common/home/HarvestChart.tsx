@@ -54,7 +54,8 @@ export function HarvestChart({ weeks }: Pick<Summary, 'weeks'>) {
             minHeight={3}
             barWidth={pitch - BAR_GAP}
             spacing={BAR_GAP}
-            initialSpacing={BAR_GAP / 2}
+            // The library applies this twice.
+            initialSpacing={BAR_GAP / 4}
             endSpacing={0}
             barBorderRadius={6}
             topLabelContainerStyle={{ width: pitch, left: -BAR_GAP / 2 }}
