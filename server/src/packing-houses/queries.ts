@@ -42,6 +42,13 @@ export const updateHouse = (tx: Queryable, house: PackingHouse) =>
         accuracy_m = ${house.accuracyM}, location_source = ${house.locationSource}, ${NEXT_VERSION}
     WHERE id = ${house.id} RETURNING ${COLUMNS}`);
 
+/** The houses that go by this registration number, separators aside. It need not be unique. */
+export async function idsRegisteredAs(tx: Queryable, regNo: string): Promise<string[]> {
+  const houses = await tx.all<{ id: string }>(sql`
+    SELECT id FROM packing_houses WHERE bare(reg_no) = bare(${regNo})`);
+  return houses.map(({ id }) => id);
+}
+
 export const hasShipments = (tx: Queryable, houseId: string) =>
   tx.exists(sql`
     SELECT FROM shipments WHERE packing_house_id = ${houseId} AND deleted_at IS NULL LIMIT 1`);

@@ -9,6 +9,7 @@ import { pageQuery } from '../records/cursor';
 import { softDelete } from '../records/resource';
 import {
   hasShipments,
+  idsRegisteredAs,
   insertHouse,
   packingHouses,
   resendWhatShowsHouse,
@@ -22,15 +23,21 @@ export const packingHouseRoutes = recordRoutes({
   reply: packingHouseReply,
   writers: 'pack',
   schemas: { create: packingHouseCreate, patch: packingHousePatch, list: pageQuery },
-  create: (tx, user, { id = randomUUID(), ...fields }) =>
-    insertHouse(tx, {
+  async create(tx, user, { id = randomUUID(), ...fields }) {
+    // A second record under a held house's number would ship free of the hold.
+    await assertNotHeld(tx, await idsRegisteredAs(tx, fields.regNo));
+    return insertHouse(tx, {
       ...fields,
       ...completePlace(fields),
       id,
       adminUserId: user.id,
       regionCode: user.regionCode,
-    }),
+    });
+  },
   async edit(tx, house, edit) {
+    if (edit.regNo && edit.regNo !== house.regNo) {
+      await assertNotHeld(tx, [house.id, ...(await idsRegisteredAs(tx, edit.regNo))]);
+    }
     await resendWhatShowsHouse(tx, house.id);
     return updateHouse(tx, withEdit(house, edit));
   },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { race } from '../race';
 import { addHouse, addLot, addPhoto, addShipment, pullAll } from '../records';
+import { houseInput } from '../samples';
 import { startTestServer } from '../server';
 import { load, placeHold } from './steps';
 
@@ -49,6 +50,19 @@ test('a held orchard keeps its number, and its lots their codes and photos', asy
   const hold = await placeHold(officer, 'orchard', lot.orchardId);
   for (const attempt of attempts) expect((await attempt()).body.code).toBe('on_hold');
   await grower.must('PATCH', orchard, { areaHa: 3, gaccRegNo: lot.gaccRegNo });
+  await lift(hold);
+  for (const attempt of attempts) expect((await attempt()).status).toBeLessThan(300);
+});
+
+test('a held packing house’s number is neither given up nor taken by another record', async () => {
+  const [held, other] = [await addHouse(packer, { regNo: 'PH-72-HELD' }), await addHouse(packer)];
+  const attempts = [
+    () => packer.post('/packing-houses', houseInput({ regNo: 'ph 72.held' })),
+    () => packer.patch(`/packing-houses/${other.id}`, { regNo: held.regNo }),
+    () => packer.patch(`/packing-houses/${held.id}`, { regNo: 'PH-72-NEW' }),
+  ];
+  const hold = await placeHold(officer, 'packing_house', held.id);
+  for (const attempt of attempts) expect((await attempt()).body.code).toBe('on_hold');
   await lift(hold);
   for (const attempt of attempts) expect((await attempt()).status).toBeLessThan(300);
 });
