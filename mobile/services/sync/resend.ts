@@ -63,7 +63,9 @@ async function lostRecords(db: Reader, kind: EditableKind): Promise<Step[]> {
 async function lostPhotos(db: Reader): Promise<Step[]> {
   const uploads = await selectUploads(
     db,
-    `photo_id NOT IN (SELECT id FROM photos) AND photo_id NOT IN (SELECT record_id FROM outbox)
+    `photo_id NOT IN (SELECT id FROM photos)
+     AND photo_id NOT IN (SELECT id FROM server_copies WHERE doc IS NOT NULL)
+     AND photo_id NOT IN (SELECT record_id FROM outbox WHERE entry ->> 'action' = 'create')
      AND failure ->> 'code' IS NOT 'photo_withdrawn' ORDER BY rowid`,
   );
   return uploads.map(({ photoId, lotId, stamp }) =>

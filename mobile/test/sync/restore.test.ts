@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { readClash } from '../../services/records/clash';
 import { changeLot, removeLot } from '../../services/records/lots';
 import { changeOrchard } from '../../services/records/orchards';
+import { removePhoto } from '../../services/records/photos';
 import { decideShipment, submitShipment } from '../../services/records/shipments';
 import { backUp } from '../support/backup';
 import { dropRequest, isPull } from '../support/faults';
@@ -78,6 +79,16 @@ describe.for(['restoreDump', 'restoreDisk'])('after %s', (restore) => {
     await phone.rest();
     expect(await photoOf(first)).toEqual(bytes);
   });
+});
+
+test('a photo can be deleted while the server lacks it', async () => {
+  const backup = await backUp(server);
+  await takePhoto(phone, lot);
+  await phone.rest();
+  await backup.restoreDump();
+  await removePhoto(phone.session, (await phone.all('photos'))[0]);
+  await phone.sync();
+  expect([await itemsAt(grower, `/lots/${lot.id}/photos`), await phone.queue()]).toEqual([[], []]);
 });
 
 test('a shipment comes back as a draft once the grower’s phone has brought back its lot', async () => {
