@@ -1,18 +1,20 @@
 import { LANGUAGES, type Language } from '@runut/domain/languages';
 import { createInstance, type i18n } from 'i18next';
-import { TEXTS } from './texts';
+import en from './en.json';
+import id from './id.json';
+import zh from './zh.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: (typeof TEXTS)['en'] };
+    resources: { translation: typeof en };
   }
 }
 
 // A key that is missing from a language, or used and not defined, fails the type check.
-const RESOURCES: Record<Language, { translation: (typeof TEXTS)['en'] }> = {
-  en: { translation: TEXTS.en },
-  id: { translation: TEXTS.id },
-  zh: { translation: TEXTS.zh },
+const RESOURCES: Record<Language, { translation: typeof en }> = {
+  en: { translation: en },
+  id: { translation: id },
+  zh: { translation: zh },
 };
 
 /** The first of these that the app speaks. Android before version 15 calls Indonesian `in`. */

@@ -7,6 +7,7 @@ import { useUser } from '../app/context';
 import { CrashBoundary } from '../component/ui/feedback/CrashBoundary';
 import { PlacementContext } from '../component/ui/placement';
 import { NAVIGATION_THEME } from '../constants/theme';
+import type { ScreenName } from './params';
 import { TabBar } from './TabBar';
 import { ROUTES } from './table';
 import { isTab, TABS } from './tabs';
@@ -21,11 +22,11 @@ function RoutedScreen() {
   const isInTabs = isTab(useUser().role, name);
   const { back } = useGo();
   const onBack = isInTabs ? undefined : back;
-  const screen = ROUTES[name]?.screen as ComponentType | undefined;
+  const screen = ROUTES[name as ScreenName].screen as ComponentType;
   return (
     <PlacementContext value={{ isInTabs, onBack }}>
       <CrashBoundary key={JSON.stringify(params)} onBack={onBack}>
-        {screen && createElement(screen, params)}
+        {createElement(screen, params)}
       </CrashBoundary>
     </PlacementContext>
   );
