@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../app/App';
 import { ExpoCamera } from '../../services/device/camera';
 import { NativeDatePicker } from '../../services/device/date-picker';
@@ -10,7 +10,9 @@ configure({ asyncUtilTimeout: 15_000 });
 const press = (role) => async (words) => {
   // Here an icon's glyph counts as part of its button's name.
   const name = typeof words === 'string' ? new RegExp(`^\\W*${words}\\W*$`) : words;
-  await fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  const topmost = () => screen.getAllByRole(role, { name }).at(-1);
+  await waitFor(() => expect(topmost()).toBeEnabled());
+  await fireEvent.press(topmost());
 };
 
 export const tap = press('button');
