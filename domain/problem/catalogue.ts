@@ -96,7 +96,7 @@ export const PROBLEMS = {
     status: 422,
     en: 'The commodity cannot change once the orchard has lots.',
     id: 'Komoditas tidak dapat diubah setelah kebun memiliki lot.',
-    zh: '果园已有批次后不能更改品种。',
+    zh: '果园已有批次后不能更改水果种类。',
   },
   orchard_fixed: {
     status: 422,
@@ -167,8 +167,8 @@ export const PROBLEMS = {
   photos_missing: {
     status: 422,
     en: 'Photos of {{lotCodes}} are still on the grower’s phone.',
-    id: 'Foto untuk {{lotCodes}} masih ada di ponsel petani.',
-    zh: '{{lotCodes}} 的照片仍在种植者的手机上。',
+    id: 'Foto untuk {{lotCodes}} masih ada di ponsel pekebun.',
+    zh: '{{lotCodes}} 的照片仍在种植户的手机上。',
   },
   not_passed: {
     status: 422,
@@ -215,7 +215,7 @@ export const PROBLEMS = {
   server_fault: {
     status: 500,
     en: 'The server had a fault. Try again shortly.',
-    id: 'Server mengalami gangguan. Coba lagi sebentar lagi.',
+    id: 'Server mengalami gangguan. Coba beberapa saat lagi.',
     zh: '服务器出现故障，请稍后重试。',
   },
   unavailable: {
