@@ -65,6 +65,8 @@ CREATE TABLE shipment_lots (
   lot_id uuid NOT NULL REFERENCES lots,
   -- The lot's creator, who follows it here.
   grower_id uuid NOT NULL REFERENCES users,
+  -- The lot's orchard, which never changes. With it, a scan finds holds without reading any lot.
+  orchard_id uuid NOT NULL,
   position integer NOT NULL,
   boxes integer NOT NULL CHECK (boxes BETWEEN 1 AND 20000),
   net_weight_kg numeric(12, 3) NOT NULL CHECK (net_weight_kg > 0),

@@ -27,8 +27,9 @@ const orchardFacts = (db: Queryable, { lots, regionCode }: Shipment) =>
 
 const lotFacts = (db: Queryable, shipment: Shipment) =>
   db.all<LotFacts>(sql`
-    SELECT lots.id, orchard_id AS "orchardId", lot_code AS "lotCode", harvest_date AS "harvestDate",
-           region_code AS "regionCode", est_weight_kg AS "estWeightKg", claimed_kg AS "claimedKg",
+    SELECT lots.id, lots.orchard_id AS "orchardId", lot_code AS "lotCode",
+           harvest_date AS "harvestDate", region_code AS "regionCode",
+           est_weight_kg AS "estWeightKg", claimed_kg AS "claimedKg",
            est_at_first_claim_kg AS "estAtFirstClaimKg", line.net_weight_kg AS "netWeightKg",
            ARRAY(SELECT id::text FROM photos
                  WHERE lot_id = lots.id AND storage_key IS NULL AND deleted_at IS NOT NULL

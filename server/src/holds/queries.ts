@@ -58,8 +58,7 @@ export const isHeld = (ids: Sql) => sql`
 /** Whether a hold stands on any of the `holdableIds` of the row `shipments`. */
 export const SHIPMENT_IS_HELD = isHeld(sql`
   ARRAY[shipments.id, shipments.packing_house_id] || ARRAY(
-    SELECT unnest(ARRAY[source.id, source.orchard_id])
-    FROM shipment_lots packed JOIN lots source ON source.id = packed.lot_id
+    SELECT unnest(ARRAY[packed.lot_id, packed.orchard_id]) FROM shipment_lots packed
     WHERE packed.shipment_id = shipments.id AND packed.deleted_at IS NULL)`);
 
 // Work that a hold would stop shares this lock, and placing a hold takes it alone. So once a hold

@@ -48,8 +48,9 @@ export const replaceLoads = (tx: Queryable, shipmentId: string, loads: readonly 
       WHERE shipment_id = ${shipmentId} AND deleted_at IS NULL
         AND lot_id NOT IN (SELECT lot_id FROM wanted)
     )
-    INSERT INTO shipment_lots (shipment_id, lot_id, grower_id, position, boxes, net_weight_kg)
-    SELECT ${shipmentId}, lot_id, lots.created_by, position, boxes, net_weight_kg
+    INSERT INTO shipment_lots (shipment_id, lot_id, grower_id, orchard_id, position, boxes,
+                               net_weight_kg)
+    SELECT ${shipmentId}, lot_id, lots.created_by, lots.orchard_id, position, boxes, net_weight_kg
     FROM wanted JOIN lots ON lots.id = wanted.lot_id
     ON CONFLICT (shipment_id, lot_id) DO UPDATE
     SET position = excluded.position, boxes = excluded.boxes,

@@ -52,8 +52,7 @@ function* searches(user: User, text: string): Generator<Sql[]> {
       // A customs notice quotes the number on the box, which its orchard may since have changed.
       sql`${STARTS.orchard(user)} AND orchards.id = ANY(ARRAY(
         SELECT id FROM orchards WHERE bare(gacc_reg_no) = ${bare}
-        UNION SELECT orchard_id FROM shipment_lots JOIN lots ON lots.id = shipment_lots.lot_id
-              WHERE bare(frozen_gacc_reg_no) = ${bare}))`,
+        UNION SELECT orchard_id FROM shipment_lots WHERE bare(frozen_gacc_reg_no) = ${bare}))`,
     ];
   }
   yield [sql`${STARTS.orchard(user)} AND name ILIKE ${containing(text)}`];
