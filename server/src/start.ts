@@ -1,3 +1,4 @@
+import { destination } from 'pino';
 import { createApp } from './app';
 import { runCommand } from './cli/run-command';
 import { openContext } from './context';
@@ -7,9 +8,11 @@ import { loadEnvironment, readSettings } from './settings';
 import { currentClock } from './sync/service';
 
 const SHUTDOWN_GRACE_MS = 20_000;
+// A system call for each line would be a tenth of a small request's cost.
+const LOG_BATCHES = { minLength: 4096, periodicFlush: 100 };
 
 await runCommand(async () => {
-  const context = await openContext(readSettings(loadEnvironment()));
+  const context = await openContext(readSettings(loadEnvironment()), destination(LOG_BATCHES));
   const { db, log, settings } = context;
   // The first look at a restored database can take minutes, which no phone should wait for.
   await currentClock(db);
