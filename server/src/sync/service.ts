@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { User } from '@runut/domain/account/account';
 import type { FeedKind, FeedPage } from '@runut/domain/sync/feed';
 import type { Database } from '../database/database';
@@ -34,6 +35,10 @@ export async function currentClock(db: Database, cursor?: FeedCursor) {
     await db.transaction((tx) => beginEpoch(tx, tables));
   }
 }
+
+/** Kept short, because it travels both ways in every sync. */
+const scopeOf = ({ id, role, regionCode }: User): string =>
+  hash('sha256', [id, role, regionCode].join('/'), 'base64url').slice(0, 8);
 
 function reasonToReset(cursor: FeedCursor, scope: string, reachedXid: number | null) {
   const seenXid = readSnapshot(cursor.pull?.began ?? cursor.since).xmax;
@@ -81,7 +86,7 @@ export async function pullChanges(
   size: number,
 ): Promise<FeedPage> {
   const { epoch, snapshot, reachedXid } = await currentClock(db, given);
-  const scope = [user.id, user.role, user.regionCode].join('/');
+  const scope = scopeOf(user);
   const reset = given ? reasonToReset(given, scope, reachedXid) : null;
   const cursor = reset ? undefined : given;
   const since = cursor?.since ?? BEFORE_EVERYTHING;
