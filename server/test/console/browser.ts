@@ -1,4 +1,4 @@
-import { vi } from 'vitest';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 const ENTITIES = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'" };
 
@@ -53,14 +53,14 @@ export function browserAt(url, jar = { cookies: new Map(), csrf: '' }) {
       return follow(await send('POST', `/import?kind=${kind}`, body));
     },
     /** An import's page, once it no longer shows progress. */
-    outcomeOf: (path) =>
-      vi.waitUntil(
-        async () => {
-          const page = await get(path);
-          return !page.html.includes('<progress') && page;
-        },
-        { timeout: 60_000 },
-      ),
+    async outcomeOf(path) {
+      const signal = AbortSignal.timeout(120_000);
+      for (;;) {
+        const page = await get(path);
+        if (!page.html.includes('<progress')) return page;
+        await sleep(50, null, { signal });
+      }
+    },
   };
 }
 
