@@ -56,7 +56,7 @@ test('check 8: container check digit', async ({ server, openPhone }) => {
   await expect(phone.button('Delete packing house')).toBeDisabled();
   await phone.expectAccessible();
   await phone.tap('Back');
-  await phone.tap('Delete shipment');
+  await phone.button('Delete shipment').dblclick();
   await phone.tap('Delete');
   await expect(phone.text('No shipments yet')).toBeVisible();
   await expect.poll(() => storedShipments(packer)).toEqual([]);
@@ -108,6 +108,8 @@ test('a container of 100 lots is filled in from one number', async ({ server, op
 
   await phone.tap('Quick fill');
   await phone.fill({ 'Net weight of one box': '8' });
+  // A stray tap beside the dialog.
+  await phone.page.mouse.click(5, 5);
   await phone.tap('Fill in');
   await expect(phone.text('2,485 boxes · 19,880 kg')).toBeVisible();
   await expect(phone.page.getByRole('alert')).toHaveCount(0);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -15,6 +15,9 @@ const FRAME = {
   backgroundColor: COLORS.white,
 } as const;
 
+// A button can open right under the finger, where a double tap would press it.
+const DOUBLE_TAP_MS = 500;
+
 interface Props {
   title: string;
   onClose: () => void;
@@ -23,14 +26,22 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Open while it is mounted. */
+/** Open while it is mounted. A tap beside it does nothing, as that could lose typing or a print run. */
 export function Dialog({ title, onClose, actions, children }: Props) {
   const { t } = useTranslation();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const [armedTitle, setArmedTitle] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setArmedTitle(title), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [title]);
+
   return (
     <Portal>
       <Modal
         visible
+        dismissable={false}
+        dismissableBackButton
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.close')}
         style={{ padding: 20, paddingBottom: 20 + keyboardHeight }}
@@ -43,7 +54,9 @@ export function Dialog({ title, onClose, actions, children }: Props) {
           <ScrollView className="shrink grow-0" keyboardShouldPersistTaps="handled" tabIndex={0}>
             <View className="gap-3">{children}</View>
           </ScrollView>
-          <View className="gap-2">{actions}</View>
+          <View className="gap-2" pointerEvents={armedTitle === title ? 'auto' : 'none'}>
+            {actions}
+          </View>
         </View>
       </Modal>
     </Portal>

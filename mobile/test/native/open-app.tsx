@@ -7,11 +7,15 @@ import { memoryDevice } from '../support/device';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+const takesTouches = (view) =>
+  !view || (view.props.pointerEvents !== 'none' && takesTouches(view.parent));
+
 const press = (role) => async (words) => {
   // Here an icon's glyph counts as part of its button's name.
   const name = typeof words === 'string' ? new RegExp(`^\\W*${words}\\W*$`) : words;
   const topmost = () => screen.getAllByRole(role, { name }).at(-1);
   await waitFor(() => expect(topmost()).toBeEnabled());
+  await waitFor(() => expect(takesTouches(topmost())).toBe(true));
   await fireEvent.press(topmost());
 };
 

@@ -1,7 +1,7 @@
 import { unbrokenContainerNo } from '@runut/domain/shipment/container';
 import { qcDecision, type Verdict } from '@runut/domain/shipment/qc';
 import type { Shipment } from '@runut/domain/shipment/shipment';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../app/context';
 import { useFormat } from '../../../i18n/useFormat';
@@ -15,9 +15,6 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { FindingsToConfirm } from '../findings/FindingsToConfirm';
 import type { Findings } from '../findings/useFindings';
-
-// The confirm button can open right under the finger, where a double tap would press it.
-const DOUBLE_TAP_MS = 500;
 
 interface Props {
   seen: Shipment;
@@ -48,12 +45,6 @@ export function DecisionDialog({ seen, verdict, findings, hasChanged, onClose }:
   // An accepted decision is itself a new version.
   const isStale = hasChanged && !form.isSaving;
 
-  const [isArmed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   async function cancel() {
     if (form.isSaving) return;
     const question = {
@@ -78,7 +69,7 @@ export function DecisionDialog({ seen, verdict, findings, hasChanged, onClose }:
           {!isStale && form.failure && <Notice tone="bad" text={format.failure(form.failure)} />}
           <Button
             label={t(`review.confirm.${verdict}`)}
-            disabled={isStale || !isArmed}
+            disabled={isStale}
             busy={form.isSaving}
             onPress={form.submit}
           />
