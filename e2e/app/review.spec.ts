@@ -38,7 +38,9 @@ test('check 9: QC fail', async ({ server, openPhone }) => {
   await expect(officer.button('Pass')).toBeHidden();
 
   const packer = await openPhone(team.packer);
-  await openShipment(packer, shipment.containerNo);
+  await packer.tap(/Failed$/);
+  await expect(packer.page.getByRole('radio', { name: 'Failed' })).toBeInViewport();
+  await shipmentRow(packer, shipment.containerNo).click();
   await expect(packer.text('Live mealybugs in box 12')).toBeVisible();
   await expect(packer.button('Edit')).toBeHidden();
   await packer.tap('Labels');

@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Text } from './Text';
 
@@ -12,6 +13,15 @@ interface Props<Value> {
 
 /** One choice among a few. */
 export function Chips<Value>({ label, options, value, onChange, scrolls = false }: Props<Value>) {
+  const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [room, setRoom] = useState(0);
+  const [chosenMiddle, setChosenMiddle] = useState(0);
+  // A list can open on its last chip, and would look unfiltered with that one out of sight.
+  useEffect(() => {
+    if (room > 0)
+      scroll.current?.scrollTo({ x: Math.max(0, chosenMiddle - room / 2), animated: false });
+  }, [room, chosenMiddle]);
+
   const chips = (
     <View
       role="radiogroup"
@@ -26,7 +36,10 @@ export function Chips<Value>({ label, options, value, onChange, scrolls = false 
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            className="min-h-12 justify-center active:opacity-60"
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (isChosen) setChosenMiddle(layout.x + layout.width / 2);
+            }}
+            className="min-h-12 justify-center py-1 active:opacity-60"
           >
             <View
               className={`min-w-12 items-center rounded-full border px-3.5 py-2 ${isChosen ? 'border-durian bg-durian' : 'border-line bg-white'}`}
@@ -42,7 +55,9 @@ export function Chips<Value>({ label, options, value, onChange, scrolls = false 
   return (
     <View>
       <ScrollView
+        ref={scroll}
         horizontal
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
