@@ -126,7 +126,7 @@ test('an officer reads an orchard and withdraws a lost photo', async ({ server, 
     .toMatchObject({ items: [{ id: arrived.id }] });
 });
 
-test('a held lot keeps its photos', async ({ server, openPhone }) => {
+test('a held lot stays, with its date and photos', async ({ server, openPhone }) => {
   const { grower, officer } = await server.team();
   const lot = await addLot(grower);
   await addPhoto(grower, lot.id);
@@ -136,6 +136,11 @@ test('a held lot keeps its photos', async ({ server, openPhone }) => {
 
   await phone.tab('Lots');
   await row(phone, lot.lotCode).click();
+  await expect(phone.button('Delete lot')).toBeDisabled();
+  await phone.tap('Edit');
+  await expect(phone.field('Estimated weight')).toBeVisible();
+  await expect(row(phone, 'Harvest date')).toHaveCount(0);
+  await phone.tap('Back');
   await row(phone, 'Photo 1 of 1').click();
   await expect(phone.text('A quarantine hold covers this.')).toBeVisible();
   await expect(phone.button('Delete photo')).toHaveCount(0);

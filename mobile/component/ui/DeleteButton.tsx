@@ -1,5 +1,7 @@
+import type { ProblemCode } from '@runut/domain/problem/catalogue';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
 import { useGo } from '../../routes/useGo';
 import { Button } from './Button';
 import { useFeedback } from './feedback/FeedbackProvider';
@@ -9,14 +11,15 @@ import { WhyDisabled } from './WhyDisabled';
 interface Props {
   label: string;
   question: { title: string; body: string; yes?: string };
-  /** Why the record cannot be deleted. */
-  obstacle?: string;
+  /** Whether each reason to keep the record applies. The first that does is shown. */
+  obstacles?: Partial<Record<ProblemCode, boolean>>;
   remove(): Promise<void>;
 }
 
 /** Asks, deletes the record that the screen shows, and leaves the screen. */
-export function DeleteButton({ label, question, obstacle, remove }: Props) {
+export function DeleteButton({ label, question, obstacles = {}, remove }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const go = useGo();
   const { confirm } = useFeedback();
   const { run, busy } = useAction(async () => {
@@ -24,17 +27,18 @@ export function DeleteButton({ label, question, obstacle, remove }: Props) {
     await remove();
     go.back();
   });
+  const [code] = Object.entries(obstacles).find(([, applies]) => applies) ?? [];
   return (
     <View className="gap-2">
       <Button
         kind="danger"
         icon="trash-can-outline"
         label={label}
-        disabled={obstacle !== undefined}
+        disabled={code !== undefined}
         busy={busy}
         onPress={run}
       />
-      <WhyDisabled reason={obstacle} />
+      <WhyDisabled reason={code && format.failure({ code })} />
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { removeLot } from '../../../services/records/lots';
 import { useLotDeliveriesQuery } from '../../../store/lots';
 import { HoldNotice } from '../../quarantine/holds/HoldNotice';
 import { OfficerTools } from '../../quarantine/holds/OfficerTools';
+import { useStandingHolds } from '../../quarantine/holds/useStandingHolds';
 import { SyncBadge } from '../../ui/Badge';
 import { Body } from '../../ui/Body';
 import { Card } from '../../ui/Card';
@@ -31,6 +32,7 @@ export function LotDetails({ lot }: { lot: Local<Lot> }) {
   const { role } = useUser();
   const { id, orchardId, lotCode: code } = lot;
   const { data: deliveries = [] } = useLotDeliveriesQuery(id);
+  const isHeld = useStandingHolds([id, orchardId]).length > 0;
 
   return (
     <Body refreshControl={useRefresh()}>
@@ -69,7 +71,7 @@ export function LotDetails({ lot }: { lot: Local<Lot> }) {
         <DeleteButton
           label={t('lots.delete')}
           question={{ title: t('lots.deleteTitle'), body: t('lots.deleteBody', { code }) }}
-          obstacle={deliveries.length > 0 ? format.failure({ code: 'lot_in_shipment' }) : undefined}
+          obstacles={{ lot_in_shipment: deliveries.length > 0, on_hold: isHeld }}
           remove={() => removeLot(session, lot)}
         />
       )}

@@ -9,6 +9,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useGo } from '../../../routes/useGo';
 import { addLot, changeLot } from '../../../services/records/lots';
 import { useLotDeliveriesQuery } from '../../../store/lots';
+import { useStandingHolds } from '../../quarantine/holds/useStandingHolds';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { DateField } from '../../ui/form/DateField';
@@ -30,6 +31,8 @@ export function LotForm({ lot, orchardId }: { lot?: Lot; orchardId: string }) {
   const [id] = useState(() => opened?.id ?? session.random.uuid());
   const [today] = useState(() => localDay(new Date()));
   const isInShipment = Boolean(useLotDeliveriesQuery(id).data?.length);
+  const isHeld = useStandingHolds(lot ? [id, orchardId] : []).length > 0;
+  const isDateFixed = isInShipment || isHeld;
   const form = useSavingForm({
     schema,
     initial: {
@@ -52,11 +55,11 @@ export function LotForm({ lot, orchardId }: { lot?: Lot; orchardId: string }) {
         <Card>
           <Fact label={t('lots.code')}>{lot.lotCode}</Fact>
           <Fact label={t('orchards.one')}>{lot.orchardName}</Fact>
-          {isInShipment && (
+          {isDateFixed && (
             <>
               <Fact label={t('lots.harvestDate')}>{format.date(lot.harvestDate)}</Fact>
               <Text variant="small" color="muted">
-                {format.failure({ code: 'lot_in_shipment' })}
+                {format.failure({ code: isInShipment ? 'lot_in_shipment' : 'on_hold' })}
               </Text>
             </>
           )}
@@ -64,7 +67,7 @@ export function LotForm({ lot, orchardId }: { lot?: Lot; orchardId: string }) {
       ) : (
         <OrchardField control={control} name="orchardId" label={t('orchards.one')} />
       )}
-      {!isInShipment && (
+      {!isDateFixed && (
         <DateField
           control={control}
           name="harvestDate"

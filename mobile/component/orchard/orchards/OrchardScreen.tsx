@@ -12,6 +12,7 @@ import { useOrchardQuery } from '../../../store/records';
 import { PlaceCard } from '../../common/location/PlaceCard';
 import { HoldNotice } from '../../quarantine/holds/HoldNotice';
 import { OfficerTools } from '../../quarantine/holds/OfficerTools';
+import { useStandingHolds } from '../../quarantine/holds/useStandingHolds';
 import { SyncBadge } from '../../ui/Badge';
 import { Body } from '../../ui/Body';
 import { Button } from '../../ui/Button';
@@ -33,7 +34,9 @@ function Details({ orchard, isGrower }: { orchard: Local<Orchard>; isGrower: boo
   const go = useGo();
   const session = useSession();
   const { id, name } = orchard;
-  const { lotCount = 0, weightKg = 0 } = useOrchardHarvestQuery(id).data ?? {};
+  const { data: harvest } = useOrchardHarvestQuery(id);
+  const { lotCount = 0, weightKg = 0 } = harvest ?? {};
+  const isHeld = useStandingHolds([id]).length > 0;
 
   return (
     <Body refreshControl={useRefresh()}>
@@ -60,11 +63,11 @@ function Details({ orchard, isGrower }: { orchard: Local<Orchard>; isGrower: boo
       )}
       <PlaceCard place={orchard} />
       <OfficerTools targetKind="orchard" targetId={id} />
-      {isGrower && (
+      {isGrower && harvest && (
         <DeleteButton
           label={t('orchards.delete')}
           question={{ title: t('orchards.deleteTitle'), body: t('orchards.deleteBody', { name }) }}
-          obstacle={lotCount > 0 ? format.failure({ code: 'orchard_has_lots' }) : undefined}
+          obstacles={{ orchard_has_lots: lotCount > 0, on_hold: isHeld }}
           remove={() => removeOrchard(session, orchard)}
         />
       )}

@@ -1,7 +1,6 @@
 import { may } from '@runut/domain/account/permissions';
 import { useTranslation } from 'react-i18next';
 import { useSession, useUser } from '../../../app/context';
-import { useFormat } from '../../../i18n/useFormat';
 import type { Params } from '../../../routes/params';
 import { useGo } from '../../../routes/useGo';
 import { removeHouse } from '../../../services/records/packing-houses';
@@ -10,6 +9,7 @@ import { useLatestShipmentsQuery } from '../../../store/shipments';
 import { PlaceCard } from '../../common/location/PlaceCard';
 import { HoldNotice } from '../../quarantine/holds/HoldNotice';
 import { OfficerTools } from '../../quarantine/holds/OfficerTools';
+import { useStandingHolds } from '../../quarantine/holds/useStandingHolds';
 import { SyncBadge } from '../../ui/Badge';
 import { Body } from '../../ui/Body';
 import { Card } from '../../ui/Card';
@@ -25,7 +25,6 @@ import { ShipmentRow } from '../shipments/ShipmentRow';
 
 export function HouseScreen({ id }: Params['House']) {
   const { t } = useTranslation();
-  const format = useFormat();
   const go = useGo();
   const session = useSession();
   const refreshControl = useRefresh();
@@ -33,6 +32,7 @@ export function HouseScreen({ id }: Params['House']) {
   const query = useHouseQuery(id);
   const { data: shipments = [] } = useLatestShipmentsQuery(id);
   const hasShipments = shipments.length > 0;
+  const isHeld = useStandingHolds([id]).length > 0;
 
   const edit = mayPack && query.data && (
     <IconButton
@@ -73,9 +73,7 @@ export function HouseScreen({ id }: Params['House']) {
                   title: t('houses.deleteTitle'),
                   body: t('houses.deleteBody', { name: house.name }),
                 }}
-                obstacle={
-                  hasShipments ? format.failure({ code: 'house_has_shipments' }) : undefined
-                }
+                obstacles={{ house_has_shipments: hasShipments, on_hold: isHeld }}
                 remove={() => removeHouse(session, house)}
               />
             )}

@@ -3,7 +3,6 @@ import { holdableIds } from '@runut/domain/evidence/hold';
 import { isEditable } from '@runut/domain/shipment/qc';
 import { useTranslation } from 'react-i18next';
 import { useSession, useUser } from '../../../../app/context';
-import { useFormat } from '../../../../i18n/useFormat';
 import type { Params } from '../../../../routes/params';
 import { useGo } from '../../../../routes/useGo';
 import { removeShipment } from '../../../../services/records/shipments';
@@ -30,7 +29,6 @@ import { ShipmentHeading } from './ShipmentHeading';
 
 export function ShipmentScreen({ id }: Params['Shipment']) {
   const { t } = useTranslation();
-  const format = useFormat();
   const go = useGo();
   const session = useSession();
   const refreshControl = useRefresh();
@@ -75,11 +73,7 @@ export function ShipmentScreen({ id }: Params['Shipment']) {
                 <DeleteButton
                   label={t('shipment.delete')}
                   question={{ title: t('shipment.deleteTitle'), body: t('shipment.deleteBody') }}
-                  obstacle={
-                    holds.some(({ targetId }) => targetId === id)
-                      ? format.failure({ code: 'on_hold' })
-                      : undefined
-                  }
+                  obstacles={{ on_hold: holds.some(({ targetId }) => targetId === id) }}
                   remove={() => removeShipment(session, shipment)}
                 />
               )}
