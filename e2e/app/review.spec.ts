@@ -72,7 +72,7 @@ test('a return is corrected, then submitted and passed offline', async ({ server
   await expect(packer.button('Submit for QC')).toBeEnabled();
 
   await packer.set({ offline: true });
-  await packer.tap('Edit');
+  await packer.tap('Correct');
   await packer.fill({ [`Boxes, ${lot.lotCode}`]: '38', [`Net weight, ${lot.lotCode}`]: '304' });
   await packer.tap('Save shipment');
   await submitShipment(packer, ['Returned', 'Submit pending']);

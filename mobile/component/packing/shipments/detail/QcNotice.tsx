@@ -3,11 +3,12 @@ import type { Shipment } from '@runut/domain/shipment/shipment';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../i18n/useFormat';
 import { QC_LOOKS } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 
 /** The latest decision and its reason. A return stays in view while the correction awaits QC. */
-export function QcNotice({ shipment }: { shipment: Shipment }) {
+export function QcNotice({ shipment, onCorrect }: { shipment: Shipment; onCorrect?: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const decision = shipment.history.filter(({ status }) => isVerdict(status)).at(-1);
@@ -25,6 +26,15 @@ export function QcNotice({ shipment }: { shipment: Shipment }) {
         <Text selectable>{reason ?? t('shipment.noReason')}</Text>
       )}
       <Text variant="small" color="muted">{`${actorName} · ${format.dateTime(at)}`}</Text>
+      {onCorrect && (
+        <Button
+          kind="outline"
+          icon="pencil-outline"
+          className="mt-2"
+          label={t('queue.correct')}
+          onPress={onCorrect}
+        />
+      )}
     </Notice>
   );
 }

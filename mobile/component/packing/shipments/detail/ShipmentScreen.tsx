@@ -40,12 +40,9 @@ export function ShipmentScreen({ id }: Params['Shipment']) {
   const mayPack = may(useUser().role, 'pack');
   const mayEdit = mayPack && !!data && isEditable(data.pendingStatus ?? data.qcStatus);
 
+  const openForm = () => go.to('ShipmentForm', { id });
   const edit = mayEdit && (
-    <IconButton
-      icon="pencil-outline"
-      label={t('common.edit')}
-      onPress={() => go.to('ShipmentForm', { id })}
-    />
+    <IconButton icon="pencil-outline" label={t('common.edit')} onPress={openForm} />
   );
 
   return (
@@ -56,7 +53,7 @@ export function ShipmentScreen({ id }: Params['Shipment']) {
             <Body refreshControl={refreshControl}>
               <ShipmentHeading shipment={shipment} />
               <HoldNotice ids={ids} />
-              <QcNotice shipment={shipment} />
+              <QcNotice shipment={shipment} onCorrect={mayEdit ? openForm : undefined} />
               <FindingsPanel shipment={shipment} />
               <ShipmentFacts shipment={shipment} />
               <Row
