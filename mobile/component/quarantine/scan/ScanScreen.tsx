@@ -46,16 +46,17 @@ export function ScanScreen() {
         {camera.state === 'granted' && isInView && <Viewfinder onSerial={verifyOnce} />}
         {camera.state === 'denied' && <DeniedNotice capability="camera" />}
         {camera.state === 'unasked' && (
-          <EmptyState icon="qrcode-scan" title={t('scan.intro')} hint={t('scan.introHint')}>
-            <Button
-              icon="camera-outline"
-              label={t('scan.useCamera')}
-              onPress={() => setCover('disclosure')}
-            />
-          </EmptyState>
+          <EmptyState icon="qrcode-scan" title={t('scan.intro')} hint={t('scan.introHint')} />
         )}
       </Body>
       <Footer>
+        {camera.state === 'unasked' && (
+          <Button
+            icon="camera-outline"
+            label={t('scan.useCamera')}
+            onPress={() => setCover('disclosure')}
+          />
+        )}
         <Button
           kind="outline"
           icon="keyboard-outline"
