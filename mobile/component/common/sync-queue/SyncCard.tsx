@@ -48,7 +48,13 @@ export function SyncCard() {
             </Text>
           </View>
         </View>
-        <Button label={t('sync.now')} busy={sync.busy} onPress={sync.run} className="grow" />
+        <Button
+          kind="outline"
+          label={t('sync.now')}
+          busy={sync.busy}
+          onPress={sync.run}
+          className="grow"
+        />
       </View>
       {progress && <PullProgress {...progress} />}
       {failure && <Text variant="small">{words.syncFailure(failure)}</Text>}
