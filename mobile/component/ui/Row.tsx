@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -28,9 +28,8 @@ export const Row = ({ icon, title, lines = [], onPress, children }: Props) => (
           {line}
         </Text>
       ))}
-      {Children.toArray(children).length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5 pt-1">{children}</View>
-      )}
+      {/* An offset, since padding would take room when every badge draws nothing. */}
+      <View className="top-1 flex-row flex-wrap gap-1.5">{children}</View>
     </View>
     {onPress && <Icon name="chevron-right" color="muted" />}
   </Card>
