@@ -1,6 +1,7 @@
 import type { Delivery } from '@runut/domain/shipment/shipment';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
+import { useLoadWords } from '../../packing/shipments/useLoadWords';
 import { QcBadge } from '../../ui/Badge';
 import { Row } from '../../ui/Row';
 
@@ -12,13 +13,14 @@ interface Props {
 export function DeliveryRow({ delivery, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const loadWords = useLoadWords();
   const lines = [
     delivery.lotCode ?? [],
-    `${format.kg(delivery.netWeightKg)} · ${format.boxes(delivery.boxes)}`,
+    loadWords([delivery]),
     t('deliveries.shipDate', { date: format.date(delivery.plannedShipDate) }),
   ].flat();
   return (
-    <Row icon="truck-outline" title={delivery.packingHouseName} lines={lines} onPress={onPress}>
+    <Row title={delivery.packingHouseName} lines={lines} onPress={onPress}>
       <QcBadge status={delivery.qcStatus} />
     </Row>
   );
