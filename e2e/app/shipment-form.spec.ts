@@ -20,6 +20,8 @@ test('check 8: container check digit', async ({ server, openPhone }) => {
   await phone.tap('New packing house');
   await phone.tap('Save packing house');
   await expect(phone.field('Name')).toBeFocused();
+  await phone.page.keyboard.press('Enter');
+  await expect(phone.field('Registration number')).toBeFocused();
   await phone.expectAccessible();
   await phone.tap('Back');
   await phone.tap('Back');

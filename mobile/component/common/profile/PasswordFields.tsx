@@ -17,9 +17,7 @@ export function PasswordFields({ form, currentLabel }: Props) {
         name="currentPassword"
         label={currentLabel}
         autoComplete="current-password"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        {...form.leadsTo('newPassword')}
       />
       <PasswordField
         control={form.control}
@@ -27,9 +25,7 @@ export function PasswordFields({ form, currentLabel }: Props) {
         label={t('password.new')}
         hint={t('password.hint', { min: MIN_PASSWORD_LENGTH })}
         autoComplete="new-password"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('repeatedPassword')}
+        {...form.leadsTo('repeatedPassword')}
       />
       <PasswordField
         control={form.control}

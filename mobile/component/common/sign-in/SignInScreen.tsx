@@ -49,9 +49,7 @@ export function SignInScreen() {
           autoCapitalize="none"
           autoComplete="email"
           autoCorrect={false}
-          submitBehavior="submit"
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
+          {...form.leadsTo('password')}
         />
         <PasswordField
           control={form.control}

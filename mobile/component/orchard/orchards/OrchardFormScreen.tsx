@@ -62,7 +62,13 @@ function OrchardForm({ orchard }: { orchard?: Orchard }) {
       saveLabel={t('orchards.save')}
       onSaved={opened ? go.back : () => go.replace('Orchard', { id })}
     >
-      <TextField control={control} name="name" label={t('orchards.name')} autoCapitalize="words" />
+      <TextField
+        control={control}
+        name="name"
+        {...form.leadsTo('gaccRegNo')}
+        label={t('orchards.name')}
+        autoCapitalize="words"
+      />
       <TextField
         {...CODE_INPUT}
         control={control}
@@ -85,6 +91,7 @@ function OrchardForm({ orchard }: { orchard?: Orchard }) {
         <TextField
           control={control}
           name="commodityOther"
+          {...form.leadsTo('areaHa')}
           label={t('orchards.commodityOther')}
           hint={t('orchards.commodityOtherHint')}
         />
@@ -92,12 +99,14 @@ function OrchardForm({ orchard }: { orchard?: Orchard }) {
       <NumberField
         control={control}
         name="areaHa"
+        {...form.leadsTo('ownerName')}
         label={t('orchards.area')}
         unit={t('orchards.hectares')}
       />
       <TextField
         control={control}
         name="ownerName"
+        {...form.leadsTo('ownerIdNo')}
         label={t('orchards.ownerName')}
         autoCapitalize="words"
       />

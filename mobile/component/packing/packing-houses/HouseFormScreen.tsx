@@ -39,11 +39,18 @@ function HouseForm({ house }: { house?: PackingHouse }) {
 
   return (
     <FormBody form={form} saveLabel={t('houses.save')} onSaved={go.back}>
-      <TextField control={control} name="name" label={t('houses.name')} autoCapitalize="words" />
+      <TextField
+        control={control}
+        name="name"
+        {...form.leadsTo('regNo')}
+        label={t('houses.name')}
+        autoCapitalize="words"
+      />
       <TextField
         {...CODE_INPUT}
         control={control}
         name="regNo"
+        {...form.leadsTo('addressText')}
         label={t('houses.regNo')}
         hint={t('houses.onLabels')}
       />

@@ -83,5 +83,12 @@ export function useSavingForm<Values extends FieldValues, Clean>({
     isSaved,
     isSaving: isSubmitting,
     submit: () => void submit(),
+    /** Props for a text field whose keyboard's Next key goes on to this field. */
+    leadsTo: (name: FieldPath<Values>) =>
+      ({
+        enterKeyHint: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => form.setFocus(name),
+      }) as const,
   };
 }

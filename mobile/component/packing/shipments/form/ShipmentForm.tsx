@@ -64,6 +64,7 @@ export function ShipmentForm({ shipment, houses }: Props) {
       <TextField
         control={control}
         name="buyerName"
+        {...form.leadsTo('destPort')}
         label={t('shipment.buyerName')}
         autoCapitalize="words"
       />
@@ -71,11 +72,12 @@ export function ShipmentForm({ shipment, houses }: Props) {
       <TextField
         control={control}
         name="destPort"
+        {...form.leadsTo('containerNo')}
         label={t('shipment.destPort')}
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <ContainerField control={control} />
+      <ContainerField control={control} {...form.leadsTo('sealNo')} />
       <TextField {...CODE_INPUT} control={control} name="sealNo" label={t('shipment.sealNo')} />
       <DateField control={control} name="plannedShipDate" label={t('shipment.plannedShipDate')} />
       <LoadsField form={form} turner={turner} />
