@@ -40,7 +40,6 @@ export const lotPatch = lotFields.partial().extend({ version: seenVersion });
 
 export type LotFields = z.output<typeof lotFields>;
 export type LotCreate = z.output<typeof lotCreate>;
-export type LotPatch = z.output<typeof lotPatch>;
 
 export function assertHarvested(harvestDate: string, region: RegionCode, now: Date): void {
   const today = dayInRegion(region, now);

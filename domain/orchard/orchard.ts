@@ -44,7 +44,6 @@ export const orchardPatch = orchardFields.partial().extend({ version: seenVersio
 
 export type OrchardFields = z.output<typeof orchardFields>;
 export type OrchardCreate = z.output<typeof orchardCreate>;
-export type OrchardPatch = z.output<typeof orchardPatch>;
 
 /** `other` needs its name, and no listed commodity keeps one. */
 function settleProduce(input: { commodity: Commodity; commodityOther?: string | null }): Produce {

@@ -25,5 +25,3 @@ export const packingHouseCreate = packingHouseFields.extend({ id: recordId.optio
 export const packingHousePatch = packingHouseFields.partial().extend({ version: seenVersion });
 
 export type PackingHouseFields = z.output<typeof packingHouseFields>;
-export type PackingHouseCreate = z.output<typeof packingHouseCreate>;
-export type PackingHousePatch = z.output<typeof packingHousePatch>;

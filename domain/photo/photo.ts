@@ -5,7 +5,7 @@ import { Problem } from '../problem/problem';
 import { recordId } from '../record';
 
 export const MAX_PHOTO_BYTES = 300_000;
-export const MAX_PHOTOS_PER_LOT = 20;
+const MAX_PHOTOS_PER_LOT = 20;
 
 /** When and where a photo was taken. The banner and the stored record both come from this one value. */
 export interface PhotoStamp extends Point {

@@ -10,7 +10,7 @@ import { recordId, seenVersion, type Versioned } from '../record';
 import { containerNo } from './container';
 import type { QcStatus } from './qc';
 
-export const MAX_BOXES = 20_000;
+const MAX_BOXES = 20_000;
 export const MAX_LOTS_PER_SHIPMENT = 500;
 
 /** One lot in a shipment. Its names are frozen when the shipment is submitted. */
@@ -121,7 +121,6 @@ export const shipmentPatch = shipmentFields.partial().extend({ version: seenVers
 
 export type ShipmentFields = z.output<typeof shipmentFields>;
 export type ShipmentCreate = z.output<typeof shipmentCreate>;
-export type ShipmentPatch = z.output<typeof shipmentPatch>;
 
 export const lotIdsOf = (shipment: Pick<ShipmentFields, 'lots'>): string[] =>
   shipment.lots.map(({ lotId }) => lotId);
