@@ -20,7 +20,7 @@ test('check 4: lot code sequence', async ({ server, openPhone }) => {
   await phone.tap('Back');
   expect(await recordLot(phone, '1.250,5')).toBe(`DUR-ST-${today}-${shortId}-002`);
   await phone.tap('Back');
-  await expect(lots).toHaveText([/-002.*· 1,250\.5 kg/, /-001.*· 93\.5 kg/]);
+  await expect(lots).toHaveText([/-002.*· 1,250\.5\skg/, /-001.*· 93\.5\skg/]);
   await phone.expectAccessible();
 
   await test.step('at 06:30 +08:00 on 15 September, the code has 0915', async () => {
@@ -50,7 +50,7 @@ test('check 4: lot code sequence', async ({ server, openPhone }) => {
 
   await test.step('the list is filtered by date and by orchard', async () => {
     await chip(phone, 'This month');
-    await expect(lots).toHaveText([/^SAL.*1,250 kg/]);
+    await expect(lots).toHaveText([/^SAL.*1,250\skg/]);
     await chip(phone, 'Today');
     await expect(phone.text('Nothing matches')).toBeVisible();
     await chip(phone, 'Any date');
@@ -70,7 +70,7 @@ test('a grower sees where a lot went and what is left of it', async ({ server, o
   const phone = await openPhone(team.grower);
 
   await row(phone, 'Passed').click();
-  await expect(row(phone, lot.lotCode)).toHaveText([/PT Buah Nusantara.*320 kg.*Passed/]);
+  await expect(row(phone, lot.lotCode)).toHaveText([/PT Buah Nusantara.*320\skg.*Passed/]);
   await chip(phone, 'All');
   await expect(row(phone, lot.lotCode)).toHaveCount(3);
   await expect(phone.page.getByText('Guangxi')).toHaveCount(0);

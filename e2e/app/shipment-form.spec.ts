@@ -98,7 +98,7 @@ test('a container of 100 lots is filled in from one number', async ({ server, op
   await phone.tap('Choose lots');
   const search = phone.page.getByRole('searchbox');
   await search.fill(last.lotCode.toLowerCase());
-  await expect(phone.page.getByRole('checkbox')).toHaveText([/200 kg.*117 kg.*83 kg/]);
+  await expect(phone.page.getByRole('checkbox')).toHaveText([/200\skg.*117\skg.*83\skg/]);
   await phone.expectAccessible();
   await phone.page.getByRole('checkbox').click();
   await phone.tap('Undo these choices');

@@ -21,10 +21,14 @@ const LOCALES = {
   zh: { dates: zhCN, numbers: new Intl.NumberFormat('zh') },
 };
 
+/** Keeps a date, or a number and its unit, on one line. */
+const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
+
 function formatsFor(language: Language, t: TFunction) {
   const { dates, numbers } = LOCALES[language];
   /** Writes a day or an instant, in the phone's time zone, by a date-fns pattern. */
-  const when = (iso: string, pattern: string) => format(parseISO(iso), pattern, { locale: dates });
+  const when = (iso: string, pattern: string) =>
+    unbroken(format(parseISO(iso), pattern, { locale: dates }));
   return {
     language,
     when,
@@ -33,8 +37,9 @@ function formatsFor(language: Language, t: TFunction) {
     number: (value: number) => numbers.format(value),
     /** A number for a form field: no grouping, and never ambiguous. */
     editable: (value: number) => writeDecimal(value, language === 'id' ? ',' : '.'),
-    kg: (value: number) => t('unit.kg', { amount: numbers.format(value) }),
-    boxes: (count: number) => t('unit.boxes', { count, amount: numbers.format(count) }),
+    kg: (value: number) => unbroken(t('unit.kg', { amount: numbers.format(value) })),
+    boxes: (count: number) => unbroken(t('unit.boxes', { count, amount: numbers.format(count) })),
+    photos: (count: number) => unbroken(t('lots.photos', { count })),
     produce: (produce: Produce) => produceName(produce, language),
     country: (code: string) => countryName(code, language),
     region: (code: RegionCode): string => REGIONS[code][language === 'zh' ? 'zh' : 'name'],

@@ -21,11 +21,10 @@ import { OrchardFilter } from './OrchardFilter';
 import { datesOf, PeriodChips, type Period } from './PeriodChips';
 
 function LotRow({ lot }: { lot: ListedLot }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
   const facts = [format.date(lot.harvestDate), format.kg(lot.estWeightKg)];
-  if (lot.photoCount > 0) facts.push(t('lots.photos', { count: lot.photoCount }));
+  if (lot.photoCount > 0) facts.push(format.photos(lot.photoCount));
   return (
     <Row
       title={lot.lotCode}

@@ -1,5 +1,5 @@
 import type { Observation } from '@runut/domain/evidence/finding';
-import { spacedContainerNo } from '@runut/domain/shipment/container';
+import { unbrokenContainerNo } from '@runut/domain/shipment/container';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../i18n/useFormat';
@@ -15,7 +15,7 @@ export function FindingText({ finding: { code, params, evidence } }: { finding: 
     if (name === 'count') return value;
     if (typeof value === 'number') return format[name.endsWith('Kg') ? 'kg' : 'number'](value);
     if (name.endsWith('Date')) return format.date(value);
-    return /containerNo$/i.test(name) ? spacedContainerNo(value) : value;
+    return /containerNo$/i.test(name) ? unbrokenContainerNo(value) : value;
   }
 
   const subject = params.lotCode ?? params.orchardName;

@@ -1,5 +1,5 @@
 import type { Hold } from '@runut/domain/evidence/hold';
-import { spacedContainerNo } from '@runut/domain/shipment/container';
+import { unbrokenContainerNo } from '@runut/domain/shipment/container';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
 
@@ -10,7 +10,7 @@ export function useHoldWords() {
     /** Such as "Lot DUR-ST-20260915-A7K2-004". */
     target: ({ targetKind, targetName }: Pick<Hold, 'targetKind' | 'targetName'>) =>
       t(`holds.target.${targetKind}`, {
-        name: targetKind === 'shipment' ? spacedContainerNo(targetName) : targetName,
+        name: targetKind === 'shipment' ? unbrokenContainerNo(targetName) : targetName,
       }),
     byline: (name: string | null, at: string) =>
       `${name || t('holds.erased')} · ${format.dateTime(at)}`,
