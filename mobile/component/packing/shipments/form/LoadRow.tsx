@@ -67,7 +67,7 @@ export const LoadRow = memo(function LoadRow({ control, index, lot, onRemove }: 
             {...labelled(t('loading.netWeight'))}
             control={control}
             name={`lots.${index}.netWeightKg`}
-            unit="kg"
+            unit={t('lots.kg')}
             hint={
               boxes > 0 && netWeightKg > 0
                 ? t('loading.perBox', { weight: format.kg(netWeightKg / boxes) })

@@ -33,7 +33,12 @@ export function QuickFillDialog({ hasTyped, onFill, onClose }: Props) {
         </>
       }
     >
-      <NumberField control={control} name="kgPerBox" label={t('loading.kgPerBox')} unit="kg" />
+      <NumberField
+        control={control}
+        name="kgPerBox"
+        label={t('loading.kgPerBox')}
+        unit={t('lots.kg')}
+      />
       <NumberField
         control={control}
         name="boxes"
