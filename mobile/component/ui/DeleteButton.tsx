@@ -14,10 +14,11 @@ interface Props {
   /** Whether each reason to keep the record applies. The first that does is shown. */
   obstacles?: Partial<Record<ProblemCode, boolean>>;
   remove(): Promise<void>;
+  kind?: 'danger' | 'onDark';
 }
 
 /** Asks, deletes the record that the screen shows, and leaves the screen. */
-export function DeleteButton({ label, question, obstacles = {}, remove }: Props) {
+export function DeleteButton({ label, question, obstacles = {}, remove, kind = 'danger' }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -31,7 +32,7 @@ export function DeleteButton({ label, question, obstacles = {}, remove }: Props)
   return (
     <View className="gap-2">
       <Button
-        kind="danger"
+        kind={kind}
         icon="trash-can-outline"
         label={label}
         disabled={code !== undefined}

@@ -32,6 +32,7 @@ export function RemovePhotoButton({ photo }: { photo: LotPhoto }) {
   }
   return (
     <DeleteButton
+      kind="onDark"
       label={t(`photos.${action}`)}
       question={{
         title: t(`photos.${action}Title`),
