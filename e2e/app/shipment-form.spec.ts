@@ -82,6 +82,12 @@ test('a container of 100 lots is filled in from one number', async ({ server, op
   while (lots.length < 100)
     lots.unshift(await addLot(team.grower, { orchardId, estWeightKg: 200 }));
   const last = lots.at(-1);
+  const held = await addLot(team.grower, { orchardId });
+  await team.officer.must('POST', '/holds', {
+    targetKind: 'lot',
+    targetId: held.id,
+    reason: 'Fruit fly',
+  });
   await addLot(team.grower, {
     orchardId: (await addOrchard(team.grower, { name: 'Tepi Sungai' })).id,
   });
@@ -105,9 +111,13 @@ test('a container of 100 lots is filled in from one number', async ({ server, op
   await search.fill('lembah');
   for (const count of [40, 40, 20]) await phone.tap(`Choose ${count} with weight left`);
   await expect(phone.text('19,883 kg left')).toBeVisible();
+  await search.fill(held.lotCode);
+  await phone.page.getByRole('checkbox', { name: held.lotCode }).click();
   await phone.tap('Done');
-  await expect(phone.text('100 to fill in')).toBeVisible();
+  await phone.tap('1 on hold');
+  await phone.tap(`Remove ${held.lotCode}`);
 
+  await phone.tap('100 to fill in');
   await phone.tap('Quick fill');
   await phone.fill({ 'Net weight of one box': '8' });
   // A stray tap beside the dialog.

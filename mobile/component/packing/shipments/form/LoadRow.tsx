@@ -5,6 +5,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../../i18n/useFormat';
+import { HoldBadge } from '../../../quarantine/holds/HoldBadge';
 import { Card } from '../../../ui/Card';
 import { NumberField } from '../../../ui/form/NumberField';
 import { IconButton } from '../../../ui/IconButton';
@@ -53,6 +54,7 @@ export const LoadRow = memo(function LoadRow({ control, index, lot, onRemove }: 
           />
         </View>
       </View>
+      {lot && <HoldBadge ids={[lot.id, lot.orchardId]} />}
       <View className="flex-row flex-wrap gap-3">
         <View className="grow basis-[106px]">
           <NumberField

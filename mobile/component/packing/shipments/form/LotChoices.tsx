@@ -3,6 +3,7 @@ import { availableKg } from '@runut/domain/shipment/loading';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLotsInfiniteQuery } from '../../../../store/lots';
+import { useIsLotHeld } from '../../../quarantine/holds/useStandingHolds';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/feedback/EmptyState';
 import { RecordList } from '../../../ui/RecordList';
@@ -19,8 +20,9 @@ export function LotChoices({ chosen, onChange }: Props) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const query = useLotsInfiniteQuery({ search });
+  const isHeld = useIsLotHeld();
   const others = (query.currentData?.pages.flat() ?? []).filter(
-    (lot) => !chosen.has(lot.id) && availableKg(lot) > 0,
+    (lot) => !chosen.has(lot.id) && availableKg(lot) > 0 && !isHeld(lot),
   );
 
   function chooseOthers() {

@@ -8,6 +8,8 @@ import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-cont
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useLotsByIdQuery } from '../../../../store/shipments';
+import { HOLD_ICON } from '../../../quarantine/holds/targets';
+import { useIsLotHeld } from '../../../quarantine/holds/useStandingHolds';
 import { Badge } from '../../../ui/Badge';
 import { Fact } from '../../../ui/Fact';
 import { causeOf } from '../../../ui/form/useSavingForm';
@@ -63,6 +65,8 @@ export function Totals({ control, onGoTo }: Props) {
   const rowsWhere = (test: (load: Load) => unknown) =>
     loads.flatMap((load, index) => (test(load) ? index : []));
   const unfilled = rowsWhere(({ boxes, netWeightKg }) => !boxes || !netWeightKg);
+  const isHeld = useIsLotHeld();
+  const held = rowsWhere(({ lotId }) => lots?.[lotId] && isHeld(lots[lotId]));
   const over = rowsWhere(({ lotId, netWeightKg }) => {
     const lot = lots?.[lotId];
     return lot && netWeightKg > 0 && excessKg(lot, netWeightKg) > 0;
@@ -81,6 +85,13 @@ export function Totals({ control, onGoTo }: Props) {
                 tone="info"
                 icon="pencil-outline"
                 label={t('loading.unfilled', { total: unfilled.length })}
+              />
+            </RowsLink>
+            <RowsLink rows={held} onGoTo={onGoTo}>
+              <Badge
+                tone="bad"
+                icon={HOLD_ICON}
+                label={t('loading.held', { total: held.length })}
               />
             </RowsLink>
             <RowsLink rows={over} onGoTo={onGoTo}>
