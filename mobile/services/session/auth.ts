@@ -4,6 +4,7 @@ import type { Services } from '../services';
 import type { SyncStatus } from '../sync/sync';
 import { takeTurns } from '../turns';
 import { openSession, type Session } from './session';
+import { recogniseUser, type UserIds } from './user-ids';
 
 const SIGN_IN_KEY = 'sign-in';
 
@@ -25,10 +26,10 @@ export function createAuth(services: Services, listeners: AuthListeners) {
 
   // Tokens that were still being written must not land after the sign-out that removes them.
   const inTurn = takeTurns();
-  const store = (signedIn: SignedIn) =>
-    inTurn(() => secrets.set(SIGN_IN_KEY, JSON.stringify({ apiUrl, signedIn })));
+  const store = (signedIn: SignedIn, userIds: UserIds) =>
+    inTurn(() => secrets.set(SIGN_IN_KEY, JSON.stringify({ apiUrl, signedIn, userIds })));
 
-  async function open(first: SignedIn) {
+  async function open(first: SignedIn, userIds: UserIds) {
     let signedIn = first;
     let isOpen = true;
     let isChangingPassword = false;
@@ -37,7 +38,7 @@ export function createAuth(services: Services, listeners: AuthListeners) {
     async function keep(change: Partial<SignedIn>): Promise<void> {
       if (!isOpen) return;
       signedIn = { ...signedIn, ...change };
-      await store(signedIn);
+      await store(signedIn, userIds);
       if (change.user && active?.session === session) listeners.onUser(change.user);
     }
 
@@ -71,24 +72,28 @@ export function createAuth(services: Services, listeners: AuthListeners) {
       if (!isChangingPassword) end('expired').catch(() => undefined);
     }
 
-    const session: Session = await openSession(services, {
-      user: () => signedIn.user,
-      tokens: { current: () => signedIn, replace: keep, expire },
-      async onUser(pulled) {
-        // A page that was on its way during a password change still says that one is due.
-        const user = { ...pulled, mustChangePassword: signedIn.user.mustChangePassword };
-        if (JSON.stringify(user) !== JSON.stringify(signedIn.user)) await keep({ user });
+    const session: Session = await openSession(
+      services,
+      {
+        user: () => signedIn.user,
+        tokens: { current: () => signedIn, replace: keep, expire },
+        async onUser(pulled) {
+          // A page that was on its way during a password change still says that one is due.
+          const user = { ...pulled, mustChangePassword: signedIn.user.mustChangePassword };
+          if (JSON.stringify(user) !== JSON.stringify(signedIn.user)) await keep({ user });
+        },
+        onStatus(status) {
+          if (isOpen) listeners.onStatus(status);
+        },
+        onRecords: listeners.onRecords,
       },
-      onStatus(status) {
-        if (isOpen) listeners.onStatus(status);
-      },
-      onRecords: listeners.onRecords,
-    });
+      userIds,
+    );
     return { session, changePassword, end };
   }
 
-  async function begin(signedIn: SignedIn): Promise<void> {
-    active = await open(signedIn);
+  async function begin(signedIn: SignedIn, userIds: UserIds): Promise<void> {
+    active = await open(signedIn, userIds);
     listeners.onUser(active.session.user);
     void active.session.sync.now();
   }
@@ -105,13 +110,15 @@ export function createAuth(services: Services, listeners: AuthListeners) {
       const kept = JSON.parse((await secrets.get(SIGN_IN_KEY)) ?? 'null') as {
         apiUrl: string;
         signedIn: SignedIn;
+        userIds: UserIds;
       } | null;
-      if (!active && kept?.apiUrl === apiUrl) await begin(kept.signedIn);
+      if (!active && kept?.apiUrl === apiUrl) await begin(kept.signedIn, kept.userIds);
     },
     async signIn(credentials: Credentials): Promise<void> {
       const signedIn = await services.connect().signIn(credentials);
-      await store(signedIn);
-      await begin(signedIn);
+      const userIds = await recogniseUser(services, signedIn);
+      await store(signedIn, userIds);
+      await begin(signedIn, userIds);
     },
     changePassword: (change: PasswordChange) => current().changePassword(change),
     signOut: () => current().end('asked'),

@@ -6,6 +6,7 @@ import type { Link } from '../sync/link';
 import { createPhotoCache } from '../sync/photo-cache';
 import { startSync, type Sync, type SyncStatus } from '../sync/sync';
 import { takeTurns, type InTurn } from '../turns';
+import { storeName, type UserIds } from './user-ids';
 
 /** All that a signed-in user works with. */
 export interface Session extends Link {
@@ -24,14 +25,14 @@ interface Holder {
 }
 
 export async function openSession(
-  { device, environment, connect }: Services,
+  services: Services,
   holder: Holder,
+  userIds: UserIds = [holder.user().id],
 ): Promise<Session> {
-  const userId = holder.user().id;
-  // One database and folder for each server and user: nobody sees or sends another's work.
-  const name = `${environment.apiUrl}-${userId}`.replace(/\W+/g, '-');
+  const { device, connect } = services;
+  const name = storeName(services, userIds);
   const link: Link = {
-    userId,
+    userIds,
     db: await openDatabase(await device.sqlite.open(name), holder.onRecords),
     api: connect(holder.tokens),
     photoFiles: device.files.folder('documents', name),

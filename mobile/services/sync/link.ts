@@ -6,7 +6,8 @@ import type { PhotoCache } from './photo-cache';
 
 /** One user's database and files, and their line to the server. */
 export interface Link {
-  userId: string;
+  /** More than one if the account was made again after a restore. */
+  userIds: string[];
   db: Database;
   api: Api;
   /** The photos that this user took on this phone. */

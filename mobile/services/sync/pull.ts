@@ -33,7 +33,7 @@ export async function pullPage(link: Link) {
 }
 
 /** Asks, at the cost of one record, whether the server still has all that this phone has pulled. */
-export async function wasRestored({ db, api }: Link): Promise<boolean> {
+export async function wasRestored({ db, api }: Pick<Link, 'db' | 'api'>): Promise<boolean> {
   const { reset } = await api.pull((await readPullState(db)).cursor, 1);
   return reset === 'restored';
 }

@@ -6,15 +6,15 @@ import { TABLES } from '../database/records';
 import { requeueForbidden } from '../database/uploads';
 import { rebuild } from './overlay';
 
-/** Which records are the user's own. `?1` is the user. */
+/** Which records are the user's own. `?1` lists the user's ids. */
 const OWN: Record<EditableKind, string> = {
-  orchards: `doc ->> 'ownerUserId' = ?1`,
-  lots: `doc ->> 'createdBy' = ?1`,
-  packingHouses: `doc ->> 'adminUserId' = ?1`,
+  orchards: `doc ->> 'ownerUserId' IN (SELECT value FROM json_each(?1))`,
+  lots: `doc ->> 'createdBy' IN (SELECT value FROM json_each(?1))`,
+  packingHouses: `doc ->> 'adminUserId' IN (SELECT value FROM json_each(?1))`,
   shipments: `doc ->> 'packingHouseId' IN (SELECT id FROM before_restore)`,
 };
 
-async function setOwnRecordsAside(tx: Transaction, userId: string): Promise<void> {
+async function setOwnRecordsAside(tx: Transaction, userIds: string[]): Promise<void> {
   for (const [kind, isOwn] of Object.entries(OWN)) {
     await tx.run(
       `INSERT OR IGNORE INTO before_restore SELECT id, ?2, doc FROM (
@@ -23,7 +23,7 @@ async function setOwnRecordsAside(tx: Transaction, userId: string): Promise<void
          SELECT id, doc FROM server_copies
          WHERE id IN (SELECT record_id FROM outbox WHERE entry ->> 'kind' = ?2))
        WHERE ${isOwn}`,
-      [userId, kind],
+      [JSON.stringify(userIds), kind],
     );
   }
 }
@@ -31,10 +31,10 @@ async function setOwnRecordsAside(tx: Transaction, userId: string): Promise<void
 /** Forgets all that came from the server, ahead of a full pull. Unsent work stays. */
 export async function startOver(
   tx: Transaction,
-  userId: string,
+  userIds: string[],
   cause: 'access' | 'restored',
 ): Promise<void> {
-  if (cause === 'restored') await setOwnRecordsAside(tx, userId);
+  if (cause === 'restored') await setOwnRecordsAside(tx, userIds);
   for (const table of [...Object.values(TABLES), 'receipts']) await tx.run(`DELETE FROM ${table}`);
   await tx.run('UPDATE server_copies SET doc = NULL');
   for (const { kind, recordId } of await listEntries(tx)) await rebuild(tx, kind, recordId);

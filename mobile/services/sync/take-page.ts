@@ -42,7 +42,7 @@ async function finishPull(tx: Transaction, { random }: Link, askedAt: number): P
 }
 
 export async function takePage(tx: Transaction, link: Link, page: FeedPage, askedAt: number) {
-  if (page.reset) await startOver(tx, link.userId, page.reset);
+  if (page.reset) await startOver(tx, link.userIds, page.reset);
   const { syncedAt, progress, isRestoring } = await readPullState(tx);
 
   let size = 0;

@@ -142,3 +142,32 @@ test('a queued decision does not apply to other contents under the same version 
   await office.setOnline(true);
   expect(await office.states()).toEqual(['stale_version']);
 });
+
+test('an account that is made again after a restore sends its records again', async () => {
+  const backup = await backUp(server);
+  const lost = await server.as('operator');
+  const own = await openPhone(lost);
+  const harvest = await saveLot(own, await saveOrchard(own));
+  await own.rest();
+  await backup.restoreDump();
+  await own.sync();
+
+  const remade = await server.as('operator', 'ST', { email: lost.user.email });
+  await own.signIn(remade);
+  await own.restart();
+  await own.sync();
+  expect(codesOf(await itemsAt(remade, '/lots'))).toEqual(codesOf([harvest]));
+});
+
+test('without a restore, an email that passes to another account brings no work along', async () => {
+  await phone.setOnline(false);
+  await saveOrchard(phone);
+  await phone.auth.signOut();
+  await phone.setOnline(true);
+  await server.query('UPDATE users SET email = NULL, active = false WHERE id = $1', [
+    grower.user.id,
+  ]);
+  await phone.signIn(await server.as('operator', 'ST', { email: grower.user.email }));
+  await phone.sync();
+  expect([await phone.all('orchards'), await phone.queue()]).toEqual([[], []]);
+});
