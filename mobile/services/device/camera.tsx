@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { Picture } from './images';
 
 export interface Shutter {
@@ -18,6 +18,10 @@ export interface CameraProps {
 /** A live view that fills its parent. */
 export type Camera = ComponentType<CameraProps>;
 
+// Left alone, Android takes the sensor's largest size and holds two whole bitmaps to rotate it:
+// 400 MB for 50 MP. This is 5 MP, or the nearest size below. iOS takes only its own names for sizes.
+const PICTURE_SIZE = Platform.select({ android: '2592x1944' });
+
 export function ExpoCamera({ shutter, onReady, onFail }: CameraProps) {
   const view = useRef<CameraView>(null);
   useImperativeHandle(shutter, () => ({
@@ -29,6 +33,7 @@ export function ExpoCamera({ shutter, onReady, onFail }: CameraProps) {
     <CameraView
       ref={view}
       facing="back"
+      pictureSize={PICTURE_SIZE}
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onFail}
