@@ -12,6 +12,11 @@ const VARIANTS = {
   tag: 'text-xs font-medium',
 };
 
+// On a phone NativeWind renders a view a second time whenever its `style` is a new object.
+const COLOR_STYLES = Object.fromEntries(
+  Object.entries(COLORS).map(([name, color]) => [name, { color }]),
+);
+
 interface Props extends Omit<TextProps, 'style'> {
   variant?: keyof typeof VARIANTS;
   color?: Color;
@@ -21,7 +26,7 @@ interface Props extends Omit<TextProps, 'style'> {
 export const Text = ({ variant = 'body', color = 'ink', className = '', ...props }: Props) => (
   <NativeText
     className={`${VARIANTS[variant]} ${className}`}
-    style={{ color: COLORS[color] }}
+    style={COLOR_STYLES[color]}
     {...props}
   />
 );
