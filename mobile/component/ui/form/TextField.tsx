@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { COLORS } from '../../../constants/theme';
 import { Field, type FieldProps } from './Field';
 import { causeOf } from './useSavingForm';
@@ -13,6 +13,9 @@ export interface TextFieldProps<Values extends FieldValues, Clean>
 
 /** For a registration, container or seal number. */
 export const CODE_INPUT = { autoCapitalize: 'characters', autoCorrect: false } as const;
+
+// iOS thins this colour itself. Android paints it as it is, and plum would hide the selected text.
+const SELECTION_COLOR = Platform.OS === 'ios' ? COLORS.plum : `${COLORS.plum}40`;
 
 export function TextField<Values extends FieldValues, Clean>({
   control,
@@ -40,7 +43,9 @@ export function TextField<Values extends FieldValues, Clean>({
           onBlur();
         }}
         placeholderTextColor={COLORS.muted}
-        selectionColor={COLORS.plum}
+        cursorColor={COLORS.plum}
+        selectionHandleColor={COLORS.plum}
+        selectionColor={SELECTION_COLOR}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={`min-w-0 flex-1 self-stretch px-5 py-3 text-[16px] text-ink outline-none ${input.multiline ? 'min-h-24' : ''}`}
         {...input}
