@@ -7,10 +7,12 @@ const COMPILED = [
   '@reduxjs',
   'immer',
   'react-redux',
+  'yoga-layout',
 ];
 
 module.exports = {
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/test/native/compile-styles.cjs',
   projects: ['android', 'ios'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',

@@ -16,7 +16,8 @@ export const Overlay = ({ label, onClose, children }: Props) => (
       visible
       onDismiss={onClose}
       style={{ marginTop: 0, marginBottom: 0 }}
-      contentContainerStyle={{ flex: 1 }}
+      // On iOS Paper nests two views here, and `flex` would leave the inner one with no height.
+      contentContainerStyle={{ height: '100%' }}
     >
       <PlacementContext value={{ isInTabs: false, onBack: onClose }}>
         <View role="dialog" aria-label={label} className="flex-1">

@@ -4,6 +4,7 @@ import { ExpoCamera } from '../../services/device/camera';
 import { NativeDatePicker } from '../../services/device/date-picker';
 import { ExpoScanner } from '../../services/device/scanner';
 import { memoryDevice } from '../support/device';
+import { measureViews, textsOutOfSight } from './layout';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -16,6 +17,7 @@ const press = (role) => async (words) => {
   const topmost = () => screen.getAllByRole(role, { name }).at(-1);
   await waitFor(() => expect(topmost()).toBeEnabled());
   await waitFor(() => expect(takesTouches(topmost())).toBe(true));
+  expect(await textsOutOfSight()).toEqual([]);
   await fireEvent.press(topmost());
 };
 
@@ -27,9 +29,8 @@ export const type = async (label, text) =>
 
 /** Jest has no layout, and a chart, a camera or a label is drawn only once it knows its size. */
 export async function layOut() {
-  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 800 } };
-  for (const view of screen.container.queryAll(({ props }) => props.onLayout)) {
-    await fireEvent(view, 'layout', { nativeEvent });
+  for (const { view, layout } of await measureViews()) {
+    if (view.props.onLayout) await fireEvent(view, 'layout', { nativeEvent: { layout } });
   }
 }
 

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'nativewind';
 import { NativeModules } from 'react-native';
 
 // Each library's own mock of its native half. jest-expo supplies those of Expo's modules.
@@ -21,3 +22,9 @@ for (const name of [
 ]) {
   NativeModules[name] = {};
 }
+
+// NativeWind stays off under Jest unless it is asked for. It touches a deprecated component as it loads.
+const warn = jest.spyOn(console, 'warn').mockReturnValue(undefined);
+jest.requireActual('react-native-css-interop/dist/runtime/components');
+warn.mockRestore();
+StyleSheet.registerCompiled(JSON.parse(process.env.NATIVE_STYLES));
