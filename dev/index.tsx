@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import './global.css';
 import { App } from '@runut/mobile/app/App';
+import { createRuntime } from '@runut/mobile/app/runtime';
 import { createHttpApi } from '@runut/mobile/services/api/http-api';
 import { expoImages } from '@runut/mobile/services/device/images';
 import { netInfoNetwork } from '@runut/mobile/services/device/network';
@@ -55,11 +56,13 @@ const services: Services = {
   },
 };
 
+const runtime = createRuntime(services);
+
 // For the browser tests.
 Object.assign(window, { setConditions });
 
 registerRootComponent(() => (
   <Workbench>
-    <App services={services} />
+    <App runtime={runtime} />
   </Workbench>
 ));

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { getLocales } from 'expo-localization';
 import { createElement } from 'react';
 import { App } from './app/App';
+import { createRuntime } from './app/runtime';
 import { readEnvironment } from './environment/environment';
 import { createHttpApi } from './services/api/http-api';
 import { ExpoCamera } from './services/device/camera';
@@ -49,4 +50,6 @@ const services: Services = {
   },
 };
 
-registerRootComponent(() => createElement(App, { services }));
+const runtime = createRuntime(services);
+
+registerRootComponent(() => createElement(App, { runtime }));

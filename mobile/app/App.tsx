@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,13 +8,11 @@ import { Provider } from 'react-redux';
 import { CrashBoundary } from '../component/ui/feedback/CrashBoundary';
 import { FeedbackProvider } from '../component/ui/feedback/FeedbackProvider';
 import { PAPER_THEME } from '../constants/theme';
-import type { Services } from '../services/services';
 import { RuntimeContext } from './context';
 import { Entrance } from './Entrance';
-import { createRuntime } from './runtime';
+import type { Runtime } from './runtime';
 
-export function App({ services }: { services: Services }) {
-  const [runtime] = useState(() => createRuntime(services));
+export function App({ runtime }: { runtime: Runtime }) {
   return (
     <GestureHandlerRootView>
       <RuntimeContext value={runtime}>

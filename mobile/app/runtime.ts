@@ -10,7 +10,10 @@ const LANGUAGE_KEY = 'language';
 
 export type Runtime = ReturnType<typeof createRuntime>;
 
-/** Joins the services to the store and the texts, once for each mounted app. */
+/**
+ * Joins the services to the store and the texts. Call it once, outside React: Android mounts the app
+ * anew when the text size changes or memory runs short, and two sessions must not share a database.
+ */
 export function createRuntime(services: Services) {
   const { secrets, languages } = services.device;
   const auth: Auth = createAuth(services, {

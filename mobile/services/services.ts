@@ -2,7 +2,7 @@ import type { Environment } from '../environment/environment';
 import type { Api, TokenKeeper } from './api/api';
 import type { Device } from './device/device';
 
-/** Everything outside the app. An entry point builds these and hands them to `<App>`. */
+/** Everything outside the app. An entry point builds these and hands them to `createRuntime`. */
 export interface Services {
   environment: Environment;
   device: Device;

@@ -1,5 +1,6 @@
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../app/App';
+import { createRuntime } from '../../app/runtime';
 import { ExpoCamera } from '../../services/device/camera';
 import { NativeDatePicker } from '../../services/device/date-picker';
 import { ExpoScanner } from '../../services/device/scanner';
@@ -54,10 +55,12 @@ export async function openApp(server, { user, password }, device = {}) {
       ...device,
     },
   };
-  await render(<App services={services} />);
+  const app = <App runtime={createRuntime(services)} />;
+  await render(app);
   await type('Email', user.email);
   await type('Password', password);
   await tap('Sign in');
+  return app;
 }
 
 /** Also stops the sync timers, which would outlive the test. */
