@@ -10,6 +10,7 @@ import { send } from './send';
 /** A request that has failed this often, while the server answers others, no longer stops the rest. */
 const FAULTS_BEFORE_PASSING = 3;
 const RESTORE_CHECK = 'restore check';
+const ANNOUNCEMENTS_AT_ONCE = 4;
 
 interface Pushed {
   /** Why something is still to be tried again. */
@@ -19,6 +20,21 @@ interface Pushed {
   isBehind?: boolean;
   /** Another push, after the pull, would send more. */
   hasMore?: boolean;
+}
+
+const isAnnouncement = ({ kind, action }: Entry) => kind === 'photos' && action === 'create';
+
+/** Each entry by itself, except that photos taken one after another share a round trip. */
+function inRoundTrips(entries: Iterable<Entry>): Entry[][] {
+  const trips: Entry[][] = [];
+  for (const entry of entries) {
+    const last = trips.at(-1);
+    const joins =
+      last && last.length < ANNOUNCEMENTS_AT_ONCE && [entry, ...last].every(isAnnouncement);
+    if (joins) last.push(entry);
+    else trips.push([entry]);
+  }
+  return trips;
 }
 
 /** Gives a function that sends the outbox in order. It throws when the server is out of reach. */
@@ -58,8 +74,8 @@ export function createPush(link: Link, onAccepted: (entry: Entry) => void) {
 
     let fault: unknown;
     let isBehind = false;
-    for (const entry of untried) {
-      if (!isFree(entry)) continue;
+    /** False when the rest should wait. */
+    async function tryOne(entry: Entry): Promise<boolean> {
       untried.delete(entry);
       try {
         const outcome = await send(link, entry);
@@ -69,10 +85,16 @@ export function createPush(link: Link, onAccepted: (entry: Entry) => void) {
         if (outcome === 'accepted') onAccepted(entry);
         isBehind ||= outcome === 'behind';
         faults.delete(entry.idempotencyKey);
+        return true;
       } catch (error) {
         fault = error;
-        if (!isWorthPassing(entry.idempotencyKey, fault)) break;
+        return isWorthPassing(entry.idempotencyKey, fault);
       }
+    }
+
+    for (const together of inRoundTrips(untried)) {
+      const mayGoOn = await Promise.all(together.filter(isFree).map(tryOne));
+      if (mayGoOn.includes(false)) break;
     }
     return { fault, isBehind, hasSent: settled.size > 0, hasMore: [...untried].some(isFree) };
   };
