@@ -28,7 +28,8 @@ const STATUSES: Record<Verdict, number> = {
 
 const VIEWS = serverPath('views/verify');
 const STYLE = readFileSync(`${VIEWS}/page.css`, 'utf8').replace(/\s*\n\s*/g, ' ');
-const templates = new Eta({ views: VIEWS, cache: true, rmWhitespace: true });
+const templates = new Eta({ rmWhitespace: true });
+const PAGE = templates.compile(readFileSync(`${VIEWS}/page.eta`, 'utf8'));
 
 const HEADERS = {
   'Content-Type': 'text/html; charset=utf-8',
@@ -62,7 +63,7 @@ const inWords = (label: PublicLabel) => ({
 
 export function verifyPage(agencyName: string, typed: string, outcome: Outcome): Reply {
   const { verdict, label, retryAfterSeconds } = outcome;
-  const html = templates.render('page', {
+  const html = templates.render(PAGE, {
     style: STYLE,
     captions: CAPTIONS,
     words: PAGE_WORDS,
