@@ -1,8 +1,9 @@
 import { fillLoad, type QuickFill, type TypedLoad } from '@runut/domain/shipment/loading';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { DOUBLE_TAP_MS } from '../../../../constants/taps';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useLotsByIdQuery } from '../../../../store/shipments';
 import { Button } from '../../../ui/Button';
@@ -27,6 +28,17 @@ export function LoadsField({ form: { control, getValues, trigger }, turner }: Pr
   const { data: lots = {} } = useLotsByIdQuery(lotIds);
   const [open, setOpen] = useState<'picker' | 'fill'>();
   const { submitCount } = useFormState({ control });
+
+  // The next lot's button slides under the finger, where a double tap would remove that one too.
+  const removedAt = useRef(-Infinity);
+  const removeOne = useCallback(
+    (index: number) => {
+      if (performance.now() - removedAt.current < DOUBLE_TAP_MS) return;
+      removedAt.current = performance.now();
+      remove(index);
+    },
+    [remove],
+  );
 
   async function put(loads: TypedLoad[]) {
     setOpen(undefined);
@@ -79,7 +91,7 @@ export function LoadsField({ form: { control, getValues, trigger }, turner }: Pr
         )}
       </View>
       {rows.length > 0 && (
-        <LoadPages control={control} rows={rows} lots={lots} turner={turner} onRemove={remove} />
+        <LoadPages control={control} rows={rows} lots={lots} turner={turner} onRemove={removeOne} />
       )}
       {open === 'picker' && (
         <LotPicker initial={lotIds.flatMap((id) => lots[id] ?? [])} onDone={choose} />

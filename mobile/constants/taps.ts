@@ -1,0 +1,2 @@
+/** Two taps closer than this were meant as one. */
+export const DOUBLE_TAP_MS = 500;
