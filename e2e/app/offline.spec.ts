@@ -27,7 +27,10 @@ test('work made offline under a taken GACC number outlasts a restart, and arrive
   await phone.set({ offline: false });
   await expect(phone.text('1 needs your attention')).toBeVisible();
   await phone.expectAccessible();
-  await phone.tap('See queue');
+  await phone.tab('Lots');
+  await row(phone, provisional).click();
+  await expect(phone.text('Another orchard already has this GACC number.')).toBeVisible();
+  await phone.tap('Open the queue');
   await expect(phone.text('Another orchard already has this GACC number.')).toBeVisible();
   await expect(phone.page.getByText('Waits for a failed item')).toHaveCount(2);
   await phone.expectAccessible();

@@ -49,6 +49,7 @@ export function LotDetails({ lot }: { lot: Local<Lot> }) {
         )}
       </View>
       <RefusalNotice recordId={id} />
+      {lot.syncState === 'local' && <RefusalNotice recordId={orchardId} />}
       <HoldNotice ids={[id, orchardId]} />
       <LotPhotos lot={lot} />
       <Row
