@@ -36,7 +36,7 @@ export function LiveCapture({ lot }: { lot: Lot }) {
   const notices = (
     <>
       {camera === 'failed' && (
-        <Notice tone="bad" title={t('capture.noCamera')} text={t('capture.noCameraHint')}>
+        <Notice tone="warn" title={t('capture.noCamera')} text={t('capture.noCameraHint')}>
           <Button
             kind="outline"
             className="mt-1"
@@ -53,7 +53,9 @@ export function LiveCapture({ lot }: { lot: Lot }) {
           text={t('capture.wrongClockHint')}
         />
       )}
-      {!hasFix && <FixProgress status={status} onRetry={retry} onUseAnyway={acceptWeak} />}
+      {!hasFix && camera !== 'failed' && (
+        <FixProgress status={status} onRetry={retry} onUseAnyway={acceptWeak} />
+      )}
     </>
   );
 
