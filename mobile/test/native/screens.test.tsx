@@ -44,6 +44,7 @@ test('a grower’s screens', async () => {
   await see('Owner name');
   await tap('Back');
   await tap('New orchard');
+  expect(await screen.findByLabelText('Commodity')).not.toHaveStyle({ opacity: 0 });
   await tap('Capture location');
   await see(/±6 m/);
   await tap('Back');

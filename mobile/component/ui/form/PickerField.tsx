@@ -10,8 +10,14 @@ import { Text } from '../Text';
 import { Field, type FieldProps } from './Field';
 import { causeOf } from './useSavingForm';
 
-// The system's own control lies unseen over the pill, so a tap opens its list.
-const OVER_THE_PILL = { position: 'absolute', width: '100%', height: '100%', opacity: 0 } as const;
+// The system's own control lies unseen over the pill, so a tap opens its list. TalkBack skips a
+// view whose opacity is 0.
+const OVER_THE_PILL = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  opacity: Platform.OS === 'android' ? 0.01 : 0,
+} as const;
 
 interface Props<Values extends FieldValues, Clean> extends FieldProps<Values, Clean> {
   options: readonly { value: string; label: string }[];
@@ -38,7 +44,7 @@ export function PickerField<Values extends FieldValues, Clean>({
 
   const picker = (
     <Picker<string>
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       enabled={!disabled}
       selectedValue={field.value}
