@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashBoundary } from '../component/ui/feedback/CrashBoundary';
 import { FeedbackProvider } from '../component/ui/feedback/FeedbackProvider';
+import { LayerHost } from '../component/ui/Layer';
 import { PAPER_THEME } from '../constants/theme';
 import { RuntimeContext } from './context';
 import { Entrance } from './Entrance';
@@ -21,12 +22,14 @@ export function App({ runtime }: { runtime: Runtime }) {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <PaperProvider theme={PAPER_THEME}>
-                  <FeedbackProvider>
-                    <StatusBar style="dark" />
-                    <CrashBoundary>
-                      <Entrance />
-                    </CrashBoundary>
-                  </FeedbackProvider>
+                  <LayerHost>
+                    <FeedbackProvider>
+                      <StatusBar style="dark" />
+                      <CrashBoundary>
+                        <Entrance />
+                      </CrashBoundary>
+                    </FeedbackProvider>
+                  </LayerHost>
                 </PaperProvider>
               </KeyboardProvider>
             </SafeAreaProvider>

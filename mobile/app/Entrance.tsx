@@ -1,12 +1,12 @@
 import { may } from '@runut/domain/account/permissions';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useMemo, useState } from 'react';
-import { Portal } from 'react-native-paper';
 import { ConsolePointerScreen } from '../component/common/sign-in/ConsolePointerScreen';
 import { FirstPasswordScreen } from '../component/common/sign-in/FirstPasswordScreen';
 import { SignInScreen } from '../component/common/sign-in/SignInScreen';
 import { ErrorState } from '../component/ui/feedback/ErrorState';
 import { loadIcons } from '../component/ui/Icon';
+import { LayerHost } from '../component/ui/Layer';
 import { Routes } from '../routes/Routes';
 import { toFailure, type Failure } from '../services/failure';
 import { useAppSelector } from '../store/hooks';
@@ -38,9 +38,9 @@ export function Entrance() {
   if (signedIn.user.mustChangePassword) return <FirstPasswordScreen />;
   return (
     <SignedInContext value={signedIn}>
-      <Portal.Host>
+      <LayerHost>
         <Routes key={signedIn.user.role} />
-      </Portal.Host>
+      </LayerHost>
     </SignedInContext>
   );
 }

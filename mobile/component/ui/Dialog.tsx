@@ -2,8 +2,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
+import { DOUBLE_TAP_MS } from '../../constants/taps';
 import { COLORS } from '../../constants/theme';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 const FRAME = {
@@ -14,9 +16,6 @@ const FRAME = {
   borderRadius: 24,
   backgroundColor: COLORS.white,
 } as const;
-
-// A button can open right under the finger, where a double tap would press it.
-const DOUBLE_TAP_MS = 500;
 
 interface Props {
   title: string;
@@ -30,6 +29,7 @@ interface Props {
 export function Dialog({ title, onClose, actions, children }: Props) {
   const { t } = useTranslation();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  // A button can open right under the finger, where a double tap would press it.
   const [armedTitle, setArmedTitle] = useState<string>();
   useEffect(() => {
     const timer = setTimeout(() => setArmedTitle(title), DOUBLE_TAP_MS);
@@ -37,7 +37,7 @@ export function Dialog({ title, onClose, actions, children }: Props) {
   }, [title]);
 
   return (
-    <Portal>
+    <Layer>
       <Modal
         visible
         dismissable={false}
@@ -59,6 +59,6 @@ export function Dialog({ title, onClose, actions, children }: Props) {
           </View>
         </View>
       </Modal>
-    </Portal>
+    </Layer>
   );
 }

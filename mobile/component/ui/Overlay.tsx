@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
+import { Layer } from './Layer';
 import { PlacementContext } from './placement';
 
 interface Props {
@@ -11,7 +12,7 @@ interface Props {
 
 /** A `Screen` laid over the current one, which keeps its state: a picker, or a disclosure. */
 export const Overlay = ({ label, onClose, children }: Props) => (
-  <Portal>
+  <Layer>
     <Modal
       visible
       onDismiss={onClose}
@@ -25,5 +26,5 @@ export const Overlay = ({ label, onClose, children }: Props) => (
         </View>
       </PlacementContext>
     </Modal>
-  </Portal>
+  </Layer>
 );
