@@ -77,6 +77,10 @@ export default function configure(): ExpoConfig {
           motionUsagePermission: false,
         },
       ],
+      [
+        '@react-native-community/datetimepicker',
+        { android: { datePicker: { colorAccent: { light: colors.plum } } } },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: mapKey, iosGoogleMapsApiKey: mapKey }],
       './native/without-icloud-backup.cjs',

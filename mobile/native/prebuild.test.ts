@@ -73,6 +73,11 @@ test('the app’s data stays out of cloud backups', async () => {
   expect(await read('ios/Runut/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
 });
 
+test('Android’s calendar wears the app’s colour', async () => {
+  const colors = await read('android/app/src/main/res/values/colors.xml');
+  expect(colors).toContain('"datePicker_colorAccent">#7A1F5C');
+});
+
 test('the map key reaches both platforms', () => {
   expect(manifest).toContain('"com.google.android.geo.API_KEY" android:value="map-key"');
   expect(infoPlist).toContain('<key>GMSApiKey</key><string>map-key</string>');

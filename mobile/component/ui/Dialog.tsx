@@ -51,8 +51,12 @@ export function Dialog({ title, onClose, actions, children }: Props) {
           <Text role="heading" variant="title">
             {title}
           </Text>
-          <ScrollView className="shrink grow-0" keyboardShouldPersistTaps="handled" tabIndex={0}>
-            <View className="gap-3">{children}</View>
+          <ScrollView
+            className="-mx-5 shrink grow-0"
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+          >
+            <View className="gap-3 px-5">{children}</View>
           </ScrollView>
           <View className="gap-2" pointerEvents={armedTitle === title ? 'auto' : 'none'}>
             {actions}

@@ -3,6 +3,7 @@ import { localDay } from '@runut/domain/input/calendar';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { COLORS } from '../../constants/theme';
 
 export interface DatePickerProps {
   /** Days as YYYY-MM-DD. */
@@ -29,6 +30,9 @@ const IosDatePicker = (props: DatePickerProps) =>
       {...rangeOf(props)}
       display="inline"
       themeVariant="light"
+      accentColor={COLORS.plum}
+      // It has a fixed width, and on most phones needs some of the dialog's padding.
+      style={{ alignSelf: 'center' }}
       onValueChange={(_, date) => props.onChange(localDay(date))}
     />,
   );
