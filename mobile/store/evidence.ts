@@ -1,7 +1,6 @@
 import type { HoldTarget } from '@runut/domain/evidence/hold';
 import type { TraceStart } from '@runut/domain/evidence/trace';
 import { listHolds, listHoldsOn, listStandingHolds } from '../services/database/holds';
-import { useAppSelector } from './hooks';
 import { fromPhone, fromServer, localQueries, pagedFromPhone, serverQueries } from './queries';
 
 export const { useStandingHoldsQuery, useHoldsOnQuery, useHoldsInfiniteQuery } =
@@ -19,8 +18,6 @@ export const { useStandingHoldsQuery, useHoldsOnQuery, useHoldsInfiniteQuery } =
 interface Fresh {
   syncedAt: string | null;
 }
-
-export const useSyncedAt = () => useAppSelector(({ sync }) => sync.lastSyncedAt);
 
 export const { useFindingsQuery, useHoldReachQuery, useTraceSearchQuery, useTraceQuery } =
   serverQueries.injectEndpoints({

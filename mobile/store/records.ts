@@ -1,4 +1,5 @@
 import type { FeedKind } from '@runut/domain/sync/feed';
+import { entriesOf } from '../services/database/outbox';
 import { listPhotos } from '../services/database/photos';
 import { findRecord } from '../services/database/records';
 import { readClash } from '../services/records/clash';
@@ -18,6 +19,7 @@ export const {
   useUnsentQuery,
   useQueueInfiniteQuery,
   useClashQuery,
+  useRefusalQuery,
 } = localQueries.injectEndpoints({
   endpoints: (build) => ({
     orchard: build.query(byId('orchards')),
@@ -30,6 +32,12 @@ export const {
       pagedFromPhone(({ db }, _all: undefined, page) => listQueue(db, page)),
     ),
     clash: build.query(fromPhone(({ db }, seq: number) => readClash(db, seq))),
+    refusal: build.query(
+      fromPhone(
+        async ({ db }, recordId: string) =>
+          (await entriesOf(db, recordId)).find(({ failure }) => failure) ?? null,
+      ),
+    ),
   }),
 });
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { useGo } from '../../routes/useGo';
 import { EDIT_CLASH } from '../../services/sync/send';
-import { useRefusalQuery } from '../../store/refusals';
+import { useRefusalQuery } from '../../store/records';
 import { Button } from './Button';
 import { Notice } from './Notice';
 

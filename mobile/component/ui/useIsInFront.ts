@@ -1,11 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-
-function watchAppState(onChange: () => void) {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { watchAppState } from './app-state';
 
 /** True while the user can see this screen. The camera and the GPS run only then. */
 export function useIsInFront(): boolean {

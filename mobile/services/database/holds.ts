@@ -1,6 +1,6 @@
 import type { Hold } from '@runut/domain/evidence/hold';
 import type { Reader } from './database';
-import { pageOf, selectRecords } from './records';
+import { AMONG, pageOf, selectRecords } from './records';
 
 const HOLDS = 'SELECT doc, sync_state FROM holds';
 const NEWEST_FIRST = `ORDER BY doc ->> 'createdAt' DESC`;
@@ -9,9 +9,7 @@ export const listStandingHolds = (db: Reader) =>
   selectRecords<Hold>(db, `${HOLDS} WHERE lifted_at IS NULL ${NEWEST_FIRST}`);
 
 export const listHoldsOn = (db: Reader, targetIds: readonly string[]) =>
-  selectRecords<Hold>(db, `${HOLDS} WHERE target_id IN (SELECT value FROM json_each(?))`, [
-    JSON.stringify(targetIds),
-  ]);
+  selectRecords<Hold>(db, `${HOLDS} WHERE target_id ${AMONG}`, [JSON.stringify(targetIds)]);
 
 export const listHolds = (db: Reader, { lifted }: { lifted: boolean }, page: number) =>
   selectRecords<Hold>(

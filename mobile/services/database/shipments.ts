@@ -3,7 +3,7 @@ import type { QcStatus } from '@runut/domain/shipment/qc';
 import { tidyContainerNo } from '@runut/domain/shipment/container';
 import type { Shipment } from '@runut/domain/shipment/shipment';
 import type { Reader } from './database';
-import { containing, pageOf, selectRecords } from './records';
+import { AMONG, containing, pageOf, selectRecords } from './records';
 
 export interface ShipmentFilter {
   search?: string;
@@ -42,11 +42,9 @@ export const latestShipmentsOf = (db: Reader, packingHouseId: string) =>
 
 /** These lots by id. One that is not on the phone is null. */
 export async function findLots(db: Reader, ids: string[]): Promise<Record<string, Lot | null>> {
-  const found = await selectRecords<Lot>(
-    db,
-    'SELECT doc, sync_state FROM lots WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(ids)],
-  );
+  const found = await selectRecords<Lot>(db, `SELECT doc, sync_state FROM lots WHERE id ${AMONG}`, [
+    JSON.stringify(ids),
+  ]);
   const byId = new Map(found.map((lot) => [lot.id, lot]));
   return Object.fromEntries(ids.map((id) => [id, byId.get(id) ?? null]));
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useDevice } from '../../../app/context';
 import type { Capability, PermissionState } from '../../../services/device/permissions';
+import { watchAppState } from '../../ui/app-state';
 
 /** A permission's state, undefined until it is known. Call `request` only from a `Disclosure`. */
 export function usePermission(capability: Capability) {
@@ -15,8 +15,7 @@ export function usePermission(capability: Capability) {
         .check(capability)
         .then((now) => setState((was) => (was === 'denied' && now === 'unasked' ? was : now)));
     check();
-    const subscription = AppState.addEventListener('change', check);
-    return () => subscription.remove();
+    return watchAppState(check);
   }, [permissions, capability]);
 
   return {

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { LotPhoto } from '../../../services/database/photos';
-import { useAppSelector } from '../../../store/hooks';
+import { useSyncedAt } from '../../../store/hooks';
 import { usePhotoUriQuery } from '../../../store/records';
 import { Icon } from '../../ui/Icon';
 
@@ -30,7 +30,7 @@ export function Thumbnail({
   }, [uri]);
 
   // A sync that succeeds shows that the server is in reach again.
-  const lastSyncedAt = useAppSelector(({ sync }) => sync.lastSyncedAt);
+  const lastSyncedAt = useSyncedAt();
   const retry = useEffectEvent(() => void (error && refetch()));
   useEffect(() => retry(), [lastSyncedAt]);
 

@@ -1,5 +1,6 @@
 import type { Shipment } from '@runut/domain/shipment/shipment';
-import { useFindingsQuery, useSyncedAt } from '../../../store/evidence';
+import { useFindingsQuery } from '../../../store/evidence';
+import { useSyncedAt } from '../../../store/hooks';
 
 export type Findings = ReturnType<typeof useFindings>;
 
