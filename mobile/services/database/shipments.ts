@@ -3,7 +3,11 @@ import type { QcStatus } from '@runut/domain/shipment/qc';
 import { tidyContainerNo } from '@runut/domain/shipment/container';
 import type { Shipment } from '@runut/domain/shipment/shipment';
 import type { Reader } from './database';
-import { AMONG, containing, pageOf, selectRecords } from './records';
+import { AMONG, containing, pageOf, selectRecords, type Local } from './records';
+
+/** The status that a shipment will have once its queued submit or decision is accepted. */
+export const intendedStatus = ({ pendingStatus, qcStatus }: Local<Shipment>): QcStatus =>
+  pendingStatus ?? qcStatus;
 
 export interface ShipmentFilter {
   search?: string;

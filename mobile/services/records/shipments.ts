@@ -16,6 +16,7 @@ import {
 import type { Reader } from '../database/database';
 import { lotsAwaitingPhotos } from '../database/photos';
 import { findRecord } from '../database/records';
+import { intendedStatus } from '../database/shipments';
 import type { Session } from '../session/session';
 import { editStep, FIELDS, valuesOf } from '../sync/merge';
 import { AS_DRAFT } from '../sync/steps';
@@ -73,7 +74,7 @@ export const addShipment = (session: Session, id: string, fields: ShipmentFields
 export const changeShipment = (session: Session, opened: Shipment, edit: Partial<ShipmentFields>) =>
   save(session, async (tx) => {
     const current = await requireRecord(tx, 'shipments', opened.id);
-    assertEditable(current.pendingStatus ?? current.qcStatus);
+    assertEditable(intendedStatus(current));
     const edited = { ...opened, ...(await filledIn(tx, { ...opened, ...edit }, opened.lots)) };
     return editStep('shipments', opened, edited);
   });
@@ -81,7 +82,7 @@ export const changeShipment = (session: Session, opened: Shipment, edit: Partial
 export const removeShipment = (session: Session, shipment: Shipment) =>
   save(session, async (tx) => {
     const current = await requireRecord(tx, 'shipments', shipment.id);
-    assertEditable(current.pendingStatus ?? current.qcStatus);
+    assertEditable(intendedStatus(current));
     return { ...about(shipment), action: 'delete' };
   });
 
@@ -89,7 +90,7 @@ export const removeShipment = (session: Session, shipment: Shipment) =>
 export const submitShipment = (session: Session, seen: Shipment) =>
   save(session, async (tx) => {
     const current = await requireRecord(tx, 'shipments', seen.id);
-    assertSubmittable(current.pendingStatus ?? current.qcStatus);
+    assertSubmittable(intendedStatus(current));
     assertPhotosArrived(await lotsAwaitingPhotos(tx, lotIdsOf(seen)));
     return {
       ...about(seen),
@@ -103,7 +104,7 @@ export const submitShipment = (session: Session, seen: Shipment) =>
 export const decideShipment = (session: Session, seen: Shipment, decision: InformedDecision) =>
   save(session, async (tx) => {
     const current = await requireRecord(tx, 'shipments', seen.id);
-    assertDecidable(current.pendingStatus ?? current.qcStatus, decision);
+    assertDecidable(intendedStatus(current), decision);
     return {
       ...about(seen),
       action: 'decide',

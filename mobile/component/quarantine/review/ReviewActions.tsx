@@ -3,6 +3,7 @@ import type { Shipment } from '@runut/domain/shipment/shipment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Local } from '../../../services/database/records';
+import { intendedStatus } from '../../../services/database/shipments';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Footer } from '../../ui/Screen';
@@ -26,7 +27,7 @@ export function ReviewActions({ shipment, isHeld }: Props) {
   const [seen, setSeen] = useState(shipment);
   const [verdict, setVerdict] = useState<Verdict>();
   const hasChanged = shipment.version !== seen.version;
-  const awaitsDecision = (shipment.pendingStatus ?? shipment.qcStatus) === 'submitted';
+  const awaitsDecision = intendedStatus(shipment) === 'submitted';
 
   return (
     <>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession, useUser } from '../../../../app/context';
 import type { Params } from '../../../../routes/params';
 import { useGo } from '../../../../routes/useGo';
+import { intendedStatus } from '../../../../services/database/shipments';
 import { removeShipment } from '../../../../services/records/shipments';
 import { useShipmentQuery } from '../../../../store/records';
 import { ShipmentDocuments } from '../../../quarantine/documents/ShipmentDocuments';
@@ -38,7 +39,7 @@ export function ShipmentScreen({ id }: Params['Shipment']) {
   const holds = useStandingHolds(ids);
   const isHeld = holds.length > 0;
   const mayPack = may(useUser().role, 'pack');
-  const mayEdit = mayPack && !!data && isEditable(data.pendingStatus ?? data.qcStatus);
+  const mayEdit = mayPack && !!data && isEditable(intendedStatus(data));
 
   const openForm = () => go.to('ShipmentForm', { id });
   const edit = mayEdit && (
