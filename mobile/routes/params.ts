@@ -1,4 +1,5 @@
 import type { HoldTarget } from '@runut/domain/evidence/hold';
+import type { TraceStart } from '@runut/domain/evidence/trace';
 import type { QcStatus } from '@runut/domain/shipment/qc';
 
 /** What each screen is opened with. A screen receives these as its props. */
@@ -29,8 +30,8 @@ export interface Params {
   Labels: { shipmentId: string };
   Scan: undefined;
   Verification: { url: string };
-  /** From an orchard, lot or shipment, or from typed or scanned text. */
-  Trace: { orchardId?: string; lotId?: string; shipmentId?: string; text?: string };
+  /** From a record, or from typed or scanned text. */
+  Trace: { start?: TraceStart; text?: string };
   Holds: undefined;
   HoldForm: HoldTarget;
 }

@@ -9,7 +9,8 @@ export function evidenceLink({ code, evidence }: Observation, role: Role): Desti
   const photoId = code === 'photo_withdrawn' ? undefined : evidence.photoIds?.[0];
   if (lotId && photoId) return ['PhotoViewer', { lotId, photoId }];
   if (otherShipmentId) return ['Shipment', { id: otherShipmentId }];
-  if (code === 'lot_overclaimed' && may(role, 'inspect')) return ['Trace', { lotId }];
+  if (lotId && code === 'lot_overclaimed' && may(role, 'inspect'))
+    return ['Trace', { start: { kind: 'lot', id: lotId } }];
   if (lotId) return ['Lot', { id: lotId }];
   return orchardId ? ['Orchard', { id: orchardId }] : undefined;
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useUser } from '../../../app/context';
 import { useGo } from '../../../routes/useGo';
 import { Button } from '../../ui/Button';
-import { HOLD_ICON, TARGETS } from './targets';
+import { HOLD_ICON } from './targets';
 import { useStandingHolds } from './useStandingHolds';
 
 /** Trace and hold, on a record's screen. Nothing for other roles. */
@@ -14,16 +14,16 @@ export function OfficerTools({ targetKind, targetId }: HoldTarget) {
   const go = useGo();
   const isOfficer = may(useUser().role, 'inspect');
   const isHeld = useStandingHolds([targetId]).length > 0;
-  const { traceParam } = TARGETS[targetKind];
-  if (!isOfficer || (isHeld && !traceParam)) return null;
+  const isTraceable = targetKind !== 'packing_house';
+  if (!isOfficer || (isHeld && !isTraceable)) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {traceParam && (
+      {isTraceable && (
         <Button
           kind="outline"
           icon="source-branch"
           label={t('trace.title')}
-          onPress={() => go.to('Trace', { [traceParam]: targetId })}
+          onPress={() => go.to('Trace', { start: { kind: targetKind, id: targetId } })}
           className="grow"
         />
       )}

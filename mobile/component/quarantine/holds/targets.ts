@@ -3,10 +3,10 @@ import { TAB_ICONS } from '../../../routes/tabs';
 
 export const HOLD_ICON = 'pause-octagon-outline';
 
-/** For each kind of record that can be held: its icon, its screen, and its name among Trace's params. */
+/** The icon and the screen of each kind of record that can be held. */
 export const TARGETS = {
-  orchard: { icon: TAB_ICONS.Orchards, screen: 'Orchard', traceParam: 'orchardId' },
-  lot: { icon: TAB_ICONS.Lots, screen: 'Lot', traceParam: 'lotId' },
-  shipment: { icon: TAB_ICONS.Shipments, screen: 'Shipment', traceParam: 'shipmentId' },
-  packing_house: { icon: TAB_ICONS.Houses, screen: 'House', traceParam: undefined },
+  orchard: { icon: TAB_ICONS.Orchards, screen: 'Orchard' },
+  lot: { icon: TAB_ICONS.Lots, screen: 'Lot' },
+  shipment: { icon: TAB_ICONS.Shipments, screen: 'Shipment' },
+  packing_house: { icon: TAB_ICONS.Houses, screen: 'House' },
 } as const satisfies Record<HoldTarget['targetKind'], object>;

@@ -21,9 +21,8 @@ export function Chain({ trace }: { trace: Trace }) {
   const linkTo = (kind: 'orchard' | 'lot' | 'shipment', id: string) => ({
     isStart: id === start.id || id === label?.shipmentId,
     onPress() {
-      const { screen, traceParam } = TARGETS[kind];
-      if (id === start.id) go.to(screen, { id });
-      else go.to('Trace', { [traceParam]: id });
+      if (id === start.id) go.to(TARGETS[kind].screen, { id });
+      else go.to('Trace', { start: { kind, id } });
     },
   });
 

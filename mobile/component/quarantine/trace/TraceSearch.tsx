@@ -37,15 +37,14 @@ function MatchRow({ match }: { match: TraceMatch }) {
   const go = useGo();
   // A serial is unique, so a label is never one match among several.
   if (match.kind === 'label') return null;
-  const { icon, traceParam } = TARGETS[match.kind];
   const { name, detail } = spelled(match);
   const lines = match.date ? [detail, format.date(match.date)] : [detail];
   return (
     <Row
-      icon={icon}
+      icon={TARGETS[match.kind].icon}
       title={name}
       lines={lines}
-      onPress={() => go.to('Trace', { [traceParam]: match.id })}
+      onPress={() => go.to('Trace', { start: match })}
     />
   );
 }
