@@ -29,7 +29,7 @@ export function CoordinatesDialog({ initial, onDone, onClose }: Props) {
     initial: initial
       ? { lat: writeDegrees(initial.lat), lng: writeDegrees(initial.lng) }
       : { lat: '', lng: '' },
-    save: (point) => Promise.resolve(point).then(onDone),
+    save: onDone,
   });
   const [lat, lng] = useWatch({ control, name: ['lat', 'lng'] });
   const understood = typedPoint.safeParse({ lat, lng }).data;

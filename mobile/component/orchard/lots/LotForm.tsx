@@ -4,7 +4,6 @@ import { weightKg } from '@runut/domain/input/weight';
 import { lotFields, type Lot } from '@runut/domain/lot/lot';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../../app/context';
 import { useFormat } from '../../../i18n/useFormat';
 import { useGo } from '../../../routes/useGo';
 import { addLot, changeLot } from '../../../services/records/lots';
@@ -16,6 +15,7 @@ import { DateField } from '../../ui/form/DateField';
 import { FormBody } from '../../ui/form/FormBody';
 import { NumberField } from '../../ui/form/NumberField';
 import { TextField } from '../../ui/form/TextField';
+import { useOpenedRecord } from '../../ui/form/useOpenedRecord';
 import { useSavingForm } from '../../ui/form/useSavingForm';
 import { Text } from '../../ui/Text';
 import { OrchardField } from './OrchardField';
@@ -26,9 +26,7 @@ export function LotForm({ lot, orchardId }: { lot?: Lot; orchardId: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const session = useSession();
-  const [opened] = useState(lot);
-  const [id] = useState(() => opened?.id ?? session.random.uuid());
+  const { opened, id, save } = useOpenedRecord(lot, addLot, changeLot);
   const [today] = useState(() => localDay(new Date()));
   const isInShipment = Boolean(useLotDeliveriesQuery(id).data?.length);
   const isHeld = useStandingHolds(lot ? [id, orchardId] : []).length > 0;
@@ -41,7 +39,7 @@ export function LotForm({ lot, orchardId }: { lot?: Lot; orchardId: string }) {
       estWeightKg: opened ? format.editable(opened.estWeightKg) : '',
       notes: opened?.notes ?? '',
     },
-    save: (fields) => (opened ? changeLot(session, opened, fields) : addLot(session, id, fields)),
+    save,
   });
   const { control } = form;
 

@@ -2,11 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { readDecimal, typed } from '@runut/domain/input/numbers';
 import { COMMODITIES, COMMODITY_NAMES } from '@runut/domain/orchard/commodity';
 import { orchardFields, type Orchard } from '@runut/domain/orchard/orchard';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useSession } from '../../../app/context';
 import { useFormat } from '../../../i18n/useFormat';
 import type { Params } from '../../../routes/params';
 import { useGo } from '../../../routes/useGo';
@@ -20,6 +18,7 @@ import { FormBody } from '../../ui/form/FormBody';
 import { NumberField } from '../../ui/form/NumberField';
 import { PickerField } from '../../ui/form/PickerField';
 import { CODE_INPUT, TextField } from '../../ui/form/TextField';
+import { useOpenedRecord } from '../../ui/form/useOpenedRecord';
 import { useSavingForm } from '../../ui/form/useSavingForm';
 import { Screen } from '../../ui/Screen';
 
@@ -34,9 +33,7 @@ function OrchardForm({ orchard }: { orchard?: Orchard }) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const session = useSession();
-  const [opened] = useState(orchard);
-  const [id] = useState(() => opened?.id ?? session.random.uuid());
+  const { opened, id, save } = useOpenedRecord(orchard, addOrchard, changeOrchard);
   const hasLots = Boolean(useOrchardHarvestQuery(id).data?.lotCount);
   const form = useSavingForm({
     schema,
@@ -50,8 +47,7 @@ function OrchardForm({ orchard }: { orchard?: Orchard }) {
       ownerIdNo: opened?.ownerIdNo ?? '',
       place: placeOf(opened),
     },
-    save: (fields) =>
-      opened ? changeOrchard(session, opened, fields) : addOrchard(session, id, fields),
+    save,
   });
   const { control } = form;
   const isOther = useWatch({ control, name: 'commodity' }) === 'other';

@@ -13,7 +13,7 @@ export function useOrderForm(shipment: Shipment) {
   const { control, handleSubmit } = useSavingForm({
     schema,
     initial,
-    save: () => Promise.resolve(),
+    save: () => undefined,
   });
   const order = check(schema, useWatch({ control })).value ?? validate(schema, initial);
   return { control, handleSubmit, order };

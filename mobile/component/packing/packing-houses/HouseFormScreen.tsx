@@ -1,8 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { packingHouseFields, type PackingHouse } from '@runut/domain/packing-house/packing-house';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../../app/context';
 import type { Params } from '../../../routes/params';
 import { useGo } from '../../../routes/useGo';
 import { addHouse, changeHouse } from '../../../services/records/packing-houses';
@@ -12,6 +10,7 @@ import { PlaceField } from '../../common/location/PlaceField';
 import { Loaded } from '../../ui/feedback/Loaded';
 import { FormBody } from '../../ui/form/FormBody';
 import { CODE_INPUT, TextField } from '../../ui/form/TextField';
+import { useOpenedRecord } from '../../ui/form/useOpenedRecord';
 import { useSavingForm } from '../../ui/form/useSavingForm';
 import { Screen } from '../../ui/Screen';
 
@@ -20,9 +19,7 @@ const schema = withPlace(packingHouseFields);
 function HouseForm({ house }: { house?: PackingHouse }) {
   const { t } = useTranslation();
   const go = useGo();
-  const session = useSession();
-  const [opened] = useState(house);
-  const [id] = useState(() => session.random.uuid());
+  const { opened, save } = useOpenedRecord(house, addHouse, changeHouse);
   const form = useSavingForm({
     schema,
     initial: {
@@ -32,8 +29,7 @@ function HouseForm({ house }: { house?: PackingHouse }) {
       contactName: opened?.contactName ?? '',
       place: placeOf(opened),
     },
-    save: (fields) =>
-      opened ? changeHouse(session, opened, fields) : addHouse(session, id, fields),
+    save,
   });
   const { control } = form;
 

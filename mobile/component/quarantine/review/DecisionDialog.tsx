@@ -8,8 +8,8 @@ import { useFormat } from '../../../i18n/useFormat';
 import { decideShipment } from '../../../services/records/shipments';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
-import { useFeedback } from '../../ui/feedback/FeedbackProvider';
 import { TextField } from '../../ui/form/TextField';
+import { useConfirmDiscard } from '../../ui/form/useConfirmDiscard';
 import { useSavingForm } from '../../ui/form/useSavingForm';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
@@ -29,7 +29,7 @@ export function DecisionDialog({ seen, verdict, findings, hasChanged, onClose }:
   const { t } = useTranslation();
   const format = useFormat();
   const session = useSession();
-  const { confirm } = useFeedback();
+  const confirmDiscard = useConfirmDiscard();
   // The list holds still while it is read. A finding that comes meanwhile makes the server refuse.
   const [pinned, setPinned] = useState(findings.data && findings);
   const listed = pinned ?? findings;
@@ -47,14 +47,7 @@ export function DecisionDialog({ seen, verdict, findings, hasChanged, onClose }:
 
   async function cancel() {
     if (form.isSaving) return;
-    const question = {
-      title: t('form.discardTitle'),
-      body: t('form.discardBody'),
-      yes: t('form.discard'),
-      no: t('form.keepEditing'),
-      isDestructive: true,
-    };
-    if (!form.isDirty || (await confirm(question))) onClose();
+    if (!form.isDirty || (await confirmDiscard())) onClose();
   }
 
   return (

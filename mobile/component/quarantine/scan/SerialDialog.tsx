@@ -19,7 +19,7 @@ export function SerialDialog({ onSerial, onClose }: Props) {
   const { control, submit } = useSavingForm({
     schema,
     initial: { serial: '' },
-    save: ({ serial }) => Promise.resolve(serial).then(onSerial),
+    save: ({ serial }) => onSerial(serial),
   });
   return (
     <Dialog

@@ -1,13 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
 import type { Failure } from '../../../services/failure';
 import { Body } from '../Body';
 import { Button } from '../Button';
-import { useFeedback } from '../feedback/FeedbackProvider';
 import { Notice } from '../Notice';
 import { Footer } from '../Screen';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 interface Props {
   form: {
@@ -27,19 +26,12 @@ interface Props {
 
 /** A form's fields and save button. It asks before anything typed is thrown away. */
 export function FormBody({ form, saveLabel, onSaved, footer, children }: Props) {
-  const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { confirm } = useFeedback();
+  const confirmDiscard = useConfirmDiscard();
 
   usePreventRemove(form.isDirty && !form.isSaved, ({ data }) => {
-    void confirm({
-      title: t('form.discardTitle'),
-      body: t('form.discardBody'),
-      yes: t('form.discard'),
-      no: t('form.keepEditing'),
-      isDestructive: true,
-    }).then((isSure) => {
+    void confirmDiscard().then((isSure) => {
       if (isSure) navigation.dispatch(data.action);
     });
   });

@@ -33,7 +33,7 @@ interface Options<Values, Clean> {
   /** Turns what was typed into the domain's values. */
   schema: z.ZodType<Clean>;
   initial: Values;
-  save(clean: Clean): Promise<void>;
+  save(clean: Clean): Promise<void> | void;
 }
 
 /** A form whose refusals, the schema's and the server's alike, appear under their fields. */

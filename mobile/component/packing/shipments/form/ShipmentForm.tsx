@@ -3,7 +3,6 @@ import { typedShipment } from '@runut/domain/shipment/loading';
 import type { Shipment } from '@runut/domain/shipment/shipment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../../../app/context';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useGo } from '../../../../routes/useGo';
 import { addShipment, changeShipment } from '../../../../services/records/shipments';
@@ -11,6 +10,7 @@ import { DateField } from '../../../ui/form/DateField';
 import { FormBody } from '../../../ui/form/FormBody';
 import { PickerField } from '../../../ui/form/PickerField';
 import { CODE_INPUT, TextField } from '../../../ui/form/TextField';
+import { useOpenedRecord } from '../../../ui/form/useOpenedRecord';
 import { useSavingForm } from '../../../ui/form/useSavingForm';
 import { ContainerField } from './ContainerField';
 import { CountryField } from './CountryField';
@@ -28,17 +28,14 @@ export function ShipmentForm({ shipment, houses }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const session = useSession();
-  const [opened] = useState(shipment);
-  const [id] = useState(() => opened?.id ?? session.random.uuid());
+  const { opened, id, save } = useOpenedRecord(shipment, addShipment, changeShipment);
   const [initial] = useState(() =>
     opened ? asTyped(opened, format.editable) : blankShipment(houses),
   );
   const form = useSavingForm({
     schema: typedShipment,
     initial,
-    save: (fields) =>
-      opened ? changeShipment(session, opened, fields) : addShipment(session, id, fields),
+    save,
   });
   const { control } = form;
   const turner = useRowTurner(form);
