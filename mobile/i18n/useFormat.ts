@@ -29,11 +29,12 @@ function formatsFor(language: Language, t: TFunction) {
   /** Writes a day or an instant, in the phone's time zone, by a date-fns pattern. */
   const when = (iso: string, pattern: string) =>
     unbroken(format(parseISO(iso), pattern, { locale: dates }));
+  const dateTime = (iso: string) => when(iso, language === 'zh' ? 'PPP HH:mm' : 'PP, HH:mm');
   return {
     language,
     when,
     date: (iso: string) => when(iso, language === 'zh' ? 'PPP' : 'PP'),
-    dateTime: (iso: string) => when(iso, language === 'zh' ? 'PPP HH:mm' : 'PP, HH:mm'),
+    dateTime,
     number: (value: number) => numbers.format(value),
     /** A number for a form field: no grouping, and never ambiguous. */
     editable: (value: number) => writeDecimal(value, language === 'id' ? ',' : '.'),
@@ -41,10 +42,15 @@ function formatsFor(language: Language, t: TFunction) {
     boxes: (count: number) => unbroken(t('unit.boxes', { count, amount: numbers.format(count) })),
     photos: (count: number) => unbroken(t('lots.photos', { count })),
     produce: (produce: Produce) => produceName(produce, language),
+    /** What tells two orchards of one name apart. */
+    orchard: (orchard: Produce & { gaccRegNo: string }) =>
+      `${orchard.gaccRegNo} · ${produceName(orchard, language)}`,
+    /** Who did something, and when. */
+    byline: (name: string | null, at: string) => `${name || t('holds.erased')} · ${dateTime(at)}`,
     country: (code: string) => countryName(code, language),
     region: (code: RegionCode): string => REGIONS[code][language === 'zh' ? 'zh' : 'name'],
     /** The one place where an error becomes words for the user. */
-    failure({ code, params, message }: Failure): string {
+    failure({ code = 'unexpected', params, message }: Partial<Failure>): string {
       if (isKnownCode(code)) return explain({ code, params }, language);
       if (code === 'storage_full' || code === 'unexpected') return t(`failure.${code}`);
       return message ?? t('failure.unexpected');

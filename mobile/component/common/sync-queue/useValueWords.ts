@@ -2,15 +2,12 @@ import { writePoint } from '@runut/domain/input/coordinates';
 import type { Lot } from '@runut/domain/lot/lot';
 import type { Orchard } from '@runut/domain/orchard/orchard';
 import { spacedContainerNo } from '@runut/domain/shipment/container';
-import {
-  totalBoxes,
-  totalNetKg,
-  type Shipment,
-  type ShipmentLot,
-} from '@runut/domain/shipment/shipment';
+import type { Shipment, ShipmentLot } from '@runut/domain/shipment/shipment';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
 import type { Fields } from '../../../services/database/outbox';
+import { useLoadWords } from '../../packing/shipments/useLoadWords';
+import { usePlaceWords } from '../location/usePlaceWords';
 
 const MAX_LOT_LINES = 12;
 
@@ -18,8 +15,8 @@ const MAX_LOT_LINES = 12;
 export function useValueWords() {
   const { t } = useTranslation();
   const format = useFormat();
-  const load = (lots: ShipmentLot[]) =>
-    `${format.boxes(totalBoxes(lots))} · ${format.kg(totalNetKg(lots))}`;
+  const load = useLoadWords();
+  const { accuracy } = usePlaceWords();
   const lineOf = (lot: ShipmentLot) => `${lot.lotCode}: ${load([lot])}`;
 
   /** A container can hold 500 lots, so only those that differ are listed. */
@@ -38,7 +35,7 @@ export function useValueWords() {
         return `${writePoint(record)}\n${
           record.locationSource === 'manual' || record.accuracyM === null
             ? t('place.byHand')
-            : t('place.accuracy', { metres: Math.round(record.accuracyM) })
+            : accuracy(record.accuracyM)
         }`;
       case 'commodity':
         return format.produce(record);

@@ -55,7 +55,7 @@ export function LotDetails({ lot }: { lot: Local<Lot> }) {
       <Row
         icon="tree-outline"
         title={lot.orchardName}
-        lines={[`${lot.gaccRegNo} · ${format.produce(lot)}`]}
+        lines={[format.orchard(lot)]}
         onPress={may(role, 'seeOrchards') ? () => go.to('Orchard', { id: orchardId }) : undefined}
       />
       <Card title={t('balance.title')}>

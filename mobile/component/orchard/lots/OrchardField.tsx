@@ -38,7 +38,7 @@ export function OrchardField<Values extends FieldValues, Clean>({
         <View className="flex-1">
           <Text variant="strong">{orchard?.name}</Text>
           <Text variant="small" color="muted">
-            {orchard && `${orchard.gaccRegNo} · ${format.produce(orchard)}`}
+            {orchard && format.orchard(orchard)}
           </Text>
         </View>
         <Icon name="chevron-down" color="muted" />

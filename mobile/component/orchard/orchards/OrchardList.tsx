@@ -37,7 +37,7 @@ export function OrchardList({ onPick }: { onPick(orchard: Orchard): void }) {
           <Row
             icon="tree-outline"
             title={orchard.name}
-            lines={[`${orchard.gaccRegNo} · ${format.produce(orchard)}`]}
+            lines={[format.orchard(orchard)]}
             onPress={() => onPick(orchard)}
           >
             <HoldBadge ids={[orchard.id]} />

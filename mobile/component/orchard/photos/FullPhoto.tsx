@@ -51,11 +51,7 @@ export function FullPhoto({
         />
       )}
       {error && (
-        <Notice
-          tone="bad"
-          title={t('common.loadFailed')}
-          text={format.failure({ code: 'unexpected', ...error })}
-        >
+        <Notice tone="bad" title={t('common.loadFailed')} text={format.failure(error)}>
           <Button
             kind="outline"
             className="mt-1"

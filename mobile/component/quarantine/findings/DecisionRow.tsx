@@ -26,7 +26,9 @@ export function DecisionRow({
     status: t(`qc.${status}`),
   });
   const byline = (
-    <Text variant="small" color="muted">{`${actorName} · ${format.dateTime(at)}`}</Text>
+    <Text variant="small" color="muted">
+      {format.byline(actorName, at)}
+    </Text>
   );
   return (
     <>

@@ -26,11 +26,7 @@ function NotLoaded({ error, refetch }: Findings) {
   const format = useFormat();
   if (!error) return <Notice tone="quiet" icon="shield-search" title={t('findings.checking')} />;
   return (
-    <Notice
-      tone="warn"
-      title={t('findings.failed')}
-      text={format.failure({ code: 'unexpected', ...error })}
-    >
+    <Notice tone="warn" title={t('findings.failed')} text={format.failure(error)}>
       <Button
         kind="outline"
         label={t('common.retry')}

@@ -13,7 +13,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { ReachCard } from './ReachCard';
 import { TARGETS } from './targets';
-import { useHoldWords } from './useHoldWords';
+import { useTargetWords } from './useTargetWords';
 
 const schema = holdCreate.pick({ reason: true });
 
@@ -21,7 +21,7 @@ function HoldForm({ target, reach }: { target: HoldTarget; reach: HoldReach }) {
   const { t } = useTranslation();
   const go = useGo();
   const session = useSession();
-  const words = useHoldWords();
+  const targetWords = useTargetWords();
   const [id] = useState(session.random.uuid);
   const form = useSavingForm({
     schema,
@@ -30,7 +30,7 @@ function HoldForm({ target, reach }: { target: HoldTarget; reach: HoldReach }) {
   });
   return (
     <FormBody form={form} saveLabel={t('holds.place')} onSaved={go.back}>
-      <Row icon={TARGETS[target.targetKind].icon} title={words.target({ ...target, ...reach })} />
+      <Row icon={TARGETS[target.targetKind].icon} title={targetWords({ ...target, ...reach })} />
       <ReachCard reach={reach} />
       <TextField
         control={form.control}

@@ -2,6 +2,7 @@ import { may } from '@runut/domain/account/permissions';
 import type { Hold } from '@runut/domain/evidence/hold';
 import { useTranslation } from 'react-i18next';
 import { useSession, useUser } from '../../../app/context';
+import { useFormat } from '../../../i18n/useFormat';
 import { liftHold } from '../../../services/records/holds';
 import { Button } from '../../ui/Button';
 import { useFeedback } from '../../ui/feedback/FeedbackProvider';
@@ -10,16 +11,16 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { Unfolding } from '../../ui/Unfolding';
 import { HOLD_ICON } from './targets';
-import { useHoldWords } from './useHoldWords';
+import { useTargetWords } from './useTargetWords';
 import { useStandingHolds } from './useStandingHolds';
 
 function LiftButton({ hold }: { hold: Hold }) {
   const { t } = useTranslation();
   const session = useSession();
-  const words = useHoldWords();
+  const targetWords = useTargetWords();
   const { confirm, toast } = useFeedback();
   const lift = useAction(async () => {
-    const body = t('holds.liftBody', { target: words.target(hold) });
+    const body = t('holds.liftBody', { target: targetWords(hold) });
     if (!(await confirm({ title: t('holds.liftTitle'), body, yes: t('holds.lift') }))) return;
     await liftHold(session, hold.id);
     toast(t('history.lifted'));
@@ -38,7 +39,8 @@ function LiftButton({ hold }: { hold: Hold }) {
 /** Each hold that stands on one of these records, with its reason. An officer can lift it here. */
 export function HoldNotice({ ids }: { ids: readonly string[] }) {
   const { t } = useTranslation();
-  const words = useHoldWords();
+  const format = useFormat();
+  const targetWords = useTargetWords();
   const isOfficer = may(useUser().role, 'inspect');
   return (
     <Unfolding items={useStandingHolds(ids)} first={1}>
@@ -47,11 +49,11 @@ export function HoldNotice({ ids }: { ids: readonly string[] }) {
           key={hold.id}
           tone="bad"
           icon={HOLD_ICON}
-          title={t('holds.notice', { target: words.target(hold) })}
+          title={t('holds.notice', { target: targetWords(hold) })}
           text={hold.reason ?? undefined}
         >
           <Text variant="small" color="muted">
-            {words.byline(hold.placedByName, hold.createdAt)}
+            {format.byline(hold.placedByName, hold.createdAt)}
           </Text>
           {isOfficer ? (
             <LiftButton hold={hold} />

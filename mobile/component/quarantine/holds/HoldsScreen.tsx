@@ -3,6 +3,7 @@ import type { Hold } from '@runut/domain/evidence/hold';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../app/context';
+import { useFormat } from '../../../i18n/useFormat';
 import { useGo } from '../../../routes/useGo';
 import { useHoldsInfiniteQuery } from '../../../store/evidence';
 import { Chips } from '../../ui/Chips';
@@ -11,19 +12,20 @@ import { RecordList } from '../../ui/RecordList';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { HOLD_ICON, TARGETS } from './targets';
-import { useHoldWords } from './useHoldWords';
+import { useTargetWords } from './useTargetWords';
 
 function HoldRow({ hold }: { hold: Hold }) {
   const { t } = useTranslation();
   const go = useGo();
-  const words = useHoldWords();
+  const format = useFormat();
+  const targetWords = useTargetWords();
   const { role } = useUser();
   const { icon, screen } = TARGETS[hold.targetKind];
   const lines = [
     hold.reason,
-    words.byline(hold.placedByName, hold.createdAt),
+    format.byline(hold.placedByName, hold.createdAt),
     hold.liftedAt &&
-      t('holds.liftedBy', { byline: words.byline(hold.liftedByName, hold.liftedAt) }),
+      t('holds.liftedBy', { byline: format.byline(hold.liftedByName, hold.liftedAt) }),
   ];
 
   function open() {
@@ -36,7 +38,7 @@ function HoldRow({ hold }: { hold: Hold }) {
   return (
     <Row
       icon={icon}
-      title={words.target(hold)}
+      title={targetWords(hold)}
       lines={lines.filter((line) => line !== null)}
       onPress={open}
     />

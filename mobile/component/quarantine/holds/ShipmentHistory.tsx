@@ -3,6 +3,7 @@ import { holdableIds } from '@runut/domain/evidence/hold';
 import type { Shipment } from '@runut/domain/shipment/shipment';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFormat } from '../../../i18n/useFormat';
 import { useHoldsOnQuery } from '../../../store/evidence';
 import { QC_LOOKS } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -10,7 +11,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { TONES } from '../../ui/tones';
 import { HOLD_ICON } from './targets';
-import { useHoldWords } from './useHoldWords';
+import { useTargetWords } from './useTargetWords';
 
 const LOOKS = {
   ...QC_LOOKS,
@@ -20,7 +21,8 @@ const LOOKS = {
 
 function Step({ entry, isLast }: { entry: HistoryEntry; isLast: boolean }) {
   const { t } = useTranslation();
-  const words = useHoldWords();
+  const format = useFormat();
+  const targetWords = useTargetWords();
   const { step, target, reason, actorName, at } = entry;
   const { ground, color } = TONES[LOOKS[step].tone];
   return (
@@ -35,10 +37,10 @@ function Step({ entry, isLast }: { entry: HistoryEntry; isLast: boolean }) {
         <Text variant="strong">
           {t(step === 'held' || step === 'lifted' ? `history.${step}` : `qc.${step}`)}
         </Text>
-        {target && <Text variant="label">{words.target(target)}</Text>}
+        {target && <Text variant="label">{targetWords(target)}</Text>}
         {reason !== null && <Text variant="small">{reason}</Text>}
         <Text variant="small" color="muted">
-          {words.byline(actorName, at)}
+          {format.byline(actorName, at)}
         </Text>
       </View>
     </View>

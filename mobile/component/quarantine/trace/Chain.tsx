@@ -34,7 +34,7 @@ export function Chain({ trace }: { trace: Trace }) {
             key={orchard.id}
             {...linkTo('orchard', orchard.id)}
             title={orchard.name}
-            lines={[`${orchard.gaccRegNo} · ${format.produce(orchard)}`]}
+            lines={[format.orchard(orchard)]}
           >
             {orchard.onHold && <OnHoldBadge />}
           </ChainLink>

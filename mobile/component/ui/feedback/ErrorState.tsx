@@ -16,7 +16,7 @@ export function ErrorState({ error, onRetry }: Props) {
     <EmptyState
       icon={error.code === 'unavailable' ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={t('common.loadFailed')}
-      hint={format.failure({ code: 'unexpected', ...error })}
+      hint={format.failure(error)}
     >
       <Button kind="outline" icon="refresh" label={t('common.retry')} onPress={onRetry} />
     </EmptyState>

@@ -25,7 +25,9 @@ export function QcNotice({ shipment, onCorrect }: { shipment: Shipment; onCorrec
       {(reason !== null || status === 'returned') && (
         <Text selectable>{reason ?? t('shipment.noReason')}</Text>
       )}
-      <Text variant="small" color="muted">{`${actorName} · ${format.dateTime(at)}`}</Text>
+      <Text variant="small" color="muted">
+        {format.byline(actorName, at)}
+      </Text>
       {onCorrect && (
         <Button
           kind="outline"
