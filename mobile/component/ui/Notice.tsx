@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
@@ -17,10 +18,12 @@ interface Props {
   icon?: IconName;
   title?: string;
   text?: string;
+  /** What the user can do about it. */
+  action?: { label: string; icon?: IconName; busy?: boolean; onPress(): void };
   children?: ReactNode;
 }
 
-export const Notice = ({ tone, icon = ICONS[tone], title, text, children }: Props) => (
+export const Notice = ({ tone, icon = ICONS[tone], title, text, action, children }: Props) => (
   <View
     role={tone === 'bad' ? 'alert' : undefined}
     className={`flex-row gap-3 rounded-2xl p-4 ${TONES[tone].ground}`}
@@ -30,6 +33,7 @@ export const Notice = ({ tone, icon = ICONS[tone], title, text, children }: Prop
       {title !== undefined && <Text variant="strong">{title}</Text>}
       {text !== undefined && <Text variant="small">{text}</Text>}
       {children}
+      {action && <Button kind="outline" className="mt-2" {...action} />}
     </View>
   </View>
 );

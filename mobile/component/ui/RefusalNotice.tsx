@@ -3,7 +3,6 @@ import { useFormat } from '../../i18n/useFormat';
 import { useGo } from '../../routes/useGo';
 import { EDIT_CLASH } from '../../services/sync/send';
 import { useRefusalQuery } from '../../store/records';
-import { Button } from './Button';
 import { Notice } from './Notice';
 
 /** Nothing unless the server refused a change to this record that had waited in the queue. */
@@ -20,13 +19,7 @@ export function RefusalNotice({ recordId }: { recordId: string }) {
       tone="bad"
       title={t(`refusal.${action === 'submit' || action === 'decide' ? action : 'change'}`)}
       text={failure.code === EDIT_CLASH ? t('refusal.clash') : format.failure(failure)}
-    >
-      <Button
-        kind="outline"
-        className="mt-2"
-        label={t('refusal.open')}
-        onPress={() => go.to('Queue')}
-      />
-    </Notice>
+      action={{ label: t('refusal.open'), onPress: () => go.to('Queue') }}
+    />
   );
 }

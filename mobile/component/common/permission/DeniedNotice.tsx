@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../app/context';
 import type { Capability } from '../../../services/device/permissions';
-import { Button } from '../../ui/Button';
 import { useAction } from '../../ui/feedback/useAction';
 import { Notice } from '../../ui/Notice';
 
@@ -13,13 +12,7 @@ export function DeniedNotice({ capability }: { capability: Capability }) {
       tone="warn"
       title={t(`permission.${capability}.denied`)}
       text={t(`permission.${capability}.deniedBody`)}
-    >
-      <Button
-        kind="outline"
-        className="mt-2"
-        label={t('permission.openSettings')}
-        onPress={openSettings.run}
-      />
-    </Notice>
+      action={{ label: t('permission.openSettings'), onPress: openSettings.run }}
+    />
   );
 }

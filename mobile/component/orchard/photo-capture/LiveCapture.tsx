@@ -8,7 +8,6 @@ import { FixProgress } from '../../common/location/FixProgress';
 import { AccuracyBadges } from '../../common/location/PlaceBadges';
 import { useFix } from '../../common/location/useFix';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Footer, Screen } from '../../ui/Screen';
 import { useIsInFront } from '../../ui/useIsInFront';
@@ -36,14 +35,12 @@ export function LiveCapture({ lot }: { lot: Lot }) {
   const notices = (
     <>
       {camera === 'failed' && (
-        <Notice tone="warn" title={t('capture.noCamera')} text={t('capture.noCameraHint')}>
-          <Button
-            kind="outline"
-            className="mt-1"
-            label={t('common.retry')}
-            onPress={() => setCamera('starting')}
-          />
-        </Notice>
+        <Notice
+          tone="warn"
+          title={t('capture.noCamera')}
+          text={t('capture.noCameraHint')}
+          action={{ label: t('common.retry'), onPress: () => setCamera('starting') }}
+        />
       )}
       {hasFix && status.isClockWrong && (
         <Notice

@@ -6,7 +6,6 @@ import { COLORS } from '../../../constants/theme';
 import { useFormat } from '../../../i18n/useFormat';
 import type { LotPhoto } from '../../../services/database/photos';
 import { usePhotoUriQuery } from '../../../store/records';
-import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Zoomable } from './Zoomable';
 
@@ -51,14 +50,12 @@ export function FullPhoto({
         />
       )}
       {error && (
-        <Notice tone="bad" title={t('common.loadFailed')} text={format.failure(error)}>
-          <Button
-            kind="outline"
-            className="mt-1"
-            label={t('common.retry')}
-            onPress={() => void refetch()}
-          />
-        </Notice>
+        <Notice
+          tone="bad"
+          title={t('common.loadFailed')}
+          text={format.failure(error)}
+          action={{ label: t('common.retry'), onPress: () => void refetch() }}
+        />
       )}
       {stamp && !error && (
         <ActivityIndicator aria-label={t('common.loading')} color={COLORS.durian} />

@@ -9,7 +9,6 @@ import type { LotPhoto } from '../../../services/database/photos';
 import { retryPhoto } from '../../../services/records/photos';
 import { LowAccuracyBadge } from '../../common/location/PlaceBadges';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { useAction } from '../../ui/feedback/useAction';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
@@ -40,15 +39,11 @@ function FailedUpload({ photo: { id, uploadState, failure } }: { photo: LotPhoto
   const retry = useAction(() => retryPhoto(session, id));
   if (uploadState !== 'failed' || !failure) return <RefusalNotice recordId={id} />;
   return (
-    <Notice tone="bad" text={format.failure(failure)}>
-      <Button
-        kind="outline"
-        className="mt-1"
-        label={t('photos.retry')}
-        busy={retry.busy}
-        onPress={retry.run}
-      />
-    </Notice>
+    <Notice
+      tone="bad"
+      text={format.failure(failure)}
+      action={{ label: t('photos.retry'), busy: retry.busy, onPress: retry.run }}
+    />
   );
 }
 

@@ -1,10 +1,10 @@
 import { boxSpan } from '@runut/domain/label/values';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormat } from '../../../i18n/useFormat';
 import { partCount } from '../../../services/labels/parts';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import type { LabelJob } from './useLabelJob';
 
@@ -32,16 +32,7 @@ export function JobDialog({
         onClose={onCancel}
         actions={<Button kind="outline" label={t('common.cancel')} onPress={onCancel} />}
       >
-        <View
-          role="progressbar"
-          aria-label={progress}
-          className="h-2 overflow-hidden rounded-full bg-line"
-        >
-          <View
-            className="h-2 rounded-full bg-plum"
-            style={{ width: `${(100 * done) / total}%` }}
-          />
-        </View>
+        <ProgressBar label={progress} done={done} total={total} />
         <Text color="muted">{progress}</Text>
       </Dialog>
     );

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { useUser } from '../../../app/context';
 import { useFormat } from '../../../i18n/useFormat';
 import type { Local } from '../../../services/database/records';
-import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
@@ -26,14 +25,12 @@ function NotLoaded({ error, refetch }: Findings) {
   const format = useFormat();
   if (!error) return <Notice tone="quiet" icon="shield-search" title={t('findings.checking')} />;
   return (
-    <Notice tone="warn" title={t('findings.failed')} text={format.failure(error)}>
-      <Button
-        kind="outline"
-        label={t('common.retry')}
-        onPress={() => void refetch()}
-        className="mt-2"
-      />
-    </Notice>
+    <Notice
+      tone="warn"
+      title={t('findings.failed')}
+      text={format.failure(error)}
+      action={{ label: t('common.retry'), onPress: () => void refetch() }}
+    />
   );
 }
 

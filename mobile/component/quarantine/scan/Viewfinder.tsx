@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDevice, useEnvironment } from '../../../app/context';
-import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
@@ -25,30 +24,27 @@ export function Viewfinder({ onSerial }: { onSerial: (serial: string) => void })
 
   if (hasFailed) {
     return (
-      <Notice tone="warn" title={t('scan.cameraFailed')} text={t('scan.cameraFailedBody')}>
-        <Button
-          kind="outline"
-          className="mt-2"
-          label={t('common.retry')}
-          onPress={() => setFailed(false)}
-        />
-      </Notice>
+      <Notice
+        tone="warn"
+        title={t('scan.cameraFailed')}
+        text={t('scan.cameraFailedBody')}
+        action={{ label: t('common.retry'), onPress: () => setFailed(false) }}
+      />
     );
   }
 
   return (
     <>
       {foreignCode !== undefined && (
-        <Notice tone="bad" title={t('scan.unofficial')} text={t('scan.unofficialBody')}>
+        <Notice
+          tone="bad"
+          title={t('scan.unofficial')}
+          text={t('scan.unofficialBody')}
+          action={{ label: t('common.close'), onPress: () => setForeignCode(undefined) }}
+        >
           <Text variant="tag" color="bad" numberOfLines={2}>
             {foreignCode}
           </Text>
-          <Button
-            kind="outline"
-            className="mt-2"
-            label={t('common.close')}
-            onPress={() => setForeignCode(undefined)}
-          />
         </Notice>
       )}
       <View className="min-h-64 grow items-center justify-center overflow-hidden rounded-3xl bg-night-card">
