@@ -3,7 +3,6 @@ import type { Shipment } from '@runut/domain/shipment/shipment';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../i18n/useFormat';
 import { QC_LOOKS } from '../../../ui/Badge';
-import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 
@@ -21,6 +20,9 @@ export function QcNotice({ shipment, onCorrect }: { shipment: Shipment; onCorrec
       tone={isCurrent ? QC_LOOKS[status].tone : 'quiet'}
       icon={QC_LOOKS[status].icon}
       title={t(isCurrent ? `shipment.decided.${status}` : 'shipment.resubmitted')}
+      action={
+        onCorrect && { icon: 'pencil-outline', label: t('queue.correct'), onPress: onCorrect }
+      }
     >
       {(reason !== null || status === 'returned') && (
         <Text selectable>{reason ?? t('shipment.noReason')}</Text>
@@ -28,15 +30,6 @@ export function QcNotice({ shipment, onCorrect }: { shipment: Shipment; onCorrec
       <Text variant="small" color="muted">
         {format.byline(actorName, at)}
       </Text>
-      {onCorrect && (
-        <Button
-          kind="outline"
-          icon="pencil-outline"
-          className="mt-2"
-          label={t('queue.correct')}
-          onPress={onCorrect}
-        />
-      )}
     </Notice>
   );
 }
