@@ -19,6 +19,8 @@ export function NumberField<Values extends FieldValues, Clean>({
     <View className="gap-2">
       <TextField
         inputMode="decimal"
+        // The iOS number pad has no return key, and this gives it a bar with one.
+        enterKeyHint="done"
         trailing={
           unit !== '' && (
             <Text color="muted" className="pr-4">

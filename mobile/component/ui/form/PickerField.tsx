@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable } from 'react-native';
+import { Keyboard, Platform, Pressable } from 'react-native';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Icon } from '../Icon';
@@ -71,7 +71,10 @@ export function PickerField<Values extends FieldValues, Clean>({
           aria-label={label}
           aria-valuetext={chosen?.label}
           disabled={disabled}
-          onPress={() => setOpen(true)}
+          onPress={() => {
+            Keyboard.dismiss();
+            setOpen(true);
+          }}
           className="absolute inset-0"
         />
       ) : (
