@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { User } from '@runut/domain/account/account';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../database/database';
@@ -7,7 +7,7 @@ import { USER_COLUMNS } from '../users/queries';
 export const LIFETIMES = { access: '15 minutes', refresh: '60 days', console: '8 hours' };
 type TokenKind = keyof typeof LIFETIMES;
 
-const hashOf = (token: string): Buffer => createHash('sha256').update(token).digest();
+const hashOf = (token: string): Buffer => hash('sha256', token, 'buffer');
 
 export const findUserByToken = (db: Queryable, kind: TokenKind, token: string) =>
   db.first<User>(sql`

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { Problem } from '@runut/domain/problem/problem';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
@@ -13,7 +13,7 @@ interface Limit {
 }
 
 // The table then holds no email and no address.
-const digestOf = (key: string) => createHash('sha256').update(key).digest('base64url');
+const digestOf = (key: string) => hash('sha256', key, 'base64url');
 
 function refuse(reason: unknown): never {
   if (!(reason instanceof RateLimiterRes)) return fail(reason);

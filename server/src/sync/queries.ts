@@ -1,5 +1,5 @@
 import type { User } from '@runut/domain/account/account';
-import sql, { empty, raw } from 'sql-template-tag';
+import sql, { empty, join, raw } from 'sql-template-tag';
 import type { Queryable } from '../database/database';
 import { visibleTo, type Resource, type Stored } from '../records/resource';
 import { readSnapshot, type Position } from './cursor';
@@ -55,6 +55,23 @@ function changedSince(resource: Resource<Stored>, user: User, since: string, aft
   return sql`
     ${visibleTo(resource, user)} AND (${table}.changed_xid, ${table}.id) > (${xid}::xid8, ${id})
     AND NOT pg_visible_in_snapshot(${table}.changed_xid, ${since})`;
+}
+
+/** The tables with any change. Most syncs find none, and so cost this one statement. */
+export async function tablesChanged(
+  db: Queryable,
+  resources: Resource<Stored>[],
+  user: User,
+  since: string,
+): Promise<string[]> {
+  // The order keeps PostgreSQL to the index, where it might hope for an early match in the table.
+  const probes = resources.map(
+    (resource) => sql`(
+    SELECT ${resource.table} AS name FROM ${raw(resource.table)}
+    WHERE ${changedSince(resource, user, since)} ORDER BY changed_xid, id LIMIT 1)`,
+  );
+  const rows = await db.all<{ name: string }>(join(probes, ' UNION ALL '));
+  return rows.map(({ name }) => name);
 }
 
 export type ChangedRow = Stored & { changedXid: string; deletedAt?: string | null };

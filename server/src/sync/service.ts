@@ -11,7 +11,7 @@ import { writeCursor } from '../records/cursor';
 import type { Resource, Stored } from '../records/resource';
 import { deliveries, shipments } from '../shipments/resources';
 import { BEFORE_EVERYTHING, readSnapshot, type FeedCursor } from './cursor';
-import { beginEpoch, countChanged, listChanged, readClock } from './queries';
+import { beginEpoch, countChanged, listChanged, readClock, tablesChanged } from './queries';
 
 /** In the order that they are pulled. `weight` is the room that one record takes on a page. */
 const FEEDS: { kind: FeedKind; resource: Resource<Stored>; weight: number }[] = [
@@ -24,6 +24,8 @@ const FEEDS: { kind: FeedKind; resource: Resource<Stored>; weight: number }[] = 
   { kind: 'photos', resource: photos, weight: 1 },
 ];
 
+const RESOURCES = FEEDS.map(({ resource }) => resource);
+
 type Pull = NonNullable<FeedCursor['pull']>;
 
 /** Where the feed stands. It begins a new epoch if the database was restarted or restored. */
@@ -31,7 +33,7 @@ export async function currentClock(db: Database, cursor?: FeedCursor) {
   for (;;) {
     const clock = await readClock(db, cursor?.epoch);
     if (clock) return clock;
-    const tables = FEEDS.map(({ resource }) => resource.table);
+    const tables = RESOURCES.map(({ table }) => table);
     await db.transaction((tx) => beginEpoch(tx, tables));
   }
 }
@@ -50,9 +52,10 @@ function reasonToReset(cursor: FeedCursor, scope: string, reachedXid: number | n
 async function fillPage(db: Database, user: User, since: string, pull: Pull, size: number) {
   const changed: Record<string, Stored[]> = {};
   const deleted: FeedPage['deleted'] = {};
+  const tables = await tablesChanged(db, RESOURCES, user, since);
   let room = size;
   for (const [feed, { kind, resource, weight }] of FEEDS.entries()) {
-    if (feed < pull.feed || !resource.visibility[user.role]) continue;
+    if (feed < pull.feed || !tables.includes(resource.table)) continue;
     const limit = Math.ceil(Math.max(room, 1) / weight);
     const after = feed === pull.feed ? pull.after : undefined;
     const rows = await listChanged(db, resource, user, { since, after, limit });
