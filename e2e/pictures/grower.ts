@@ -7,26 +7,18 @@ export async function shootGrower(phone) {
   await phone.page.getByRole('radio', { name: 'All' }).click();
   await shoot(phone, 'deliveries', 'Where my lots went');
   await phone.tap('Back');
-  await phone.tab('Profile');
-  await shoot(phone, 'profile', 'Region');
 
   await phone.tab('Orchards');
-  await shoot(phone, 'orchards', 'Kebun Lembah Hijau');
   await row(phone, 'Kebun Lembah Hijau').click();
-  await shoot(phone, 'orchard', 'Owner name');
   await phone.tap('Edit');
   await scrollTo(phone.button('Capture location'));
   await shoot(phone, 'orchard-form', 'Capture location');
-  await phone.tap('Capture location');
-  await shoot(phone, 'disclosure', 'Why Runut needs location');
-  await phone.tap('Not now');
   await phone.tap('Back');
   await phone.heading('Orchard').waitFor();
   await phone.tap('Back');
 
   await phone.set(ALLOWED);
   await phone.tab('Lots');
-  await shoot(phone, 'lots', '3 photos');
   await row(phone, '3 photos').click();
   await photosShown(phone, 3);
   await shoot(phone, 'lot', 'Weight balance');

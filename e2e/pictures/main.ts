@@ -14,13 +14,12 @@ test('the pictures in the docs', async ({ server, openPhone, page }) => {
   await addDemoData(server.context, server.url);
 
   async function as(login, takePictures) {
-    const phone = await openPhone(login && { user: login, password: login.password }, PHONE);
+    const phone = await openPhone({ user: login, password: login.password }, PHONE);
     const result = await takePictures(phone);
     await phone.page.close();
     return result;
   }
 
-  await as(undefined, (phone) => shoot(phone, 'sign-in', 'Contact your administrator'));
   await as(CAST.siti, shootGrower);
   const verifyUrl = await as(CAST.packer, shootPacker);
   await as(CAST.officer, (phone) => shootOfficer(phone, verifyUrl));

@@ -4,9 +4,6 @@ import { shoot } from './album';
 
 export async function shootOfficer(phone, verifyUrl) {
   await shoot(phone, 'home-officer', 'Review shipments');
-  await phone.tap(/Holds in force/);
-  await shoot(phone, 'holds', 'Kutu putih');
-  await phone.tap('Back');
   await phone.set({ cameraPermission: 'granted', qrText: verifyUrl });
   await phone.tab('Scan');
   await phone.page.frameLocator('iframe').getByText('Kebun Lembah Hijau').waitFor();
@@ -17,7 +14,6 @@ export async function shootOfficer(phone, verifyUrl) {
   await openShipment(phone, 'TEMU9157344');
   await shoot(phone, 'review', 'findings in');
   await phone.tap('Pass');
-  await phone.button('Pass shipment').click({ trial: true });
   await shoot(phone, 'review-pass', 'A pass is final');
   await phone.page.reload();
 

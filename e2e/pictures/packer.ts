@@ -6,9 +6,6 @@ import { keep, photosShown, scrollTo, shoot } from './album';
 
 /** Gives the address in the QR code of the label that it exports. */
 export async function shootPacker(phone) {
-  await shoot(phone, 'home-packer', 'This week');
-  await phone.tab('Houses');
-  await shoot(phone, 'houses', 'Unit Pantoloan');
   await phone.tab('Shipments');
   await shoot(phone, 'shipments', 'SZLU');
 
