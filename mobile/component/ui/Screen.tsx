@@ -24,7 +24,7 @@ export function Screen({ title, action, dark = false, children }: Props) {
       {dark && <StatusBar style="light" />}
       <View className="w-full max-w-content flex-1 self-center">
         {title !== undefined && (
-          <View className="min-h-16 flex-row items-center gap-2 px-5 py-2">
+          <View className="min-h-16 flex-row items-center gap-1 px-5 py-2">
             <View className="w-12">
               {onBack && (
                 <IconButton
