@@ -13,7 +13,8 @@ CREATE INDEX users_temporary ON users (lower(full_name), id) WHERE must_change_p
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE INDEX users_by_words ON users USING gin ((full_name || ' ' || email) gin_trgm_ops)
   WITH (fastupdate = off);
-CREATE INDEX orchards_by_words ON orchards USING gin (name gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX orchards_by_words ON orchards USING gin (lower(name) gin_trgm_ops)
+  WITH (fastupdate = off);
 -- A common word is found sooner by reading the names in order.
 CREATE INDEX orchards_by_name ON orchards (region_code, name, id) INCLUDE (gacc_reg_no)
   WHERE deleted_at IS NULL;

@@ -4,7 +4,7 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 export const when = <Value>(value: Value | undefined, part: (value: Value) => Sql): Sql =>
   value === undefined ? empty : part(value);
 
-/** A pattern for `ILIKE` that finds this text anywhere, taken literally. */
+/** A pattern for `LIKE` that finds this text anywhere, taken literally. */
 export const containing = (text: string): string => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
 /** A timestamp for JSON built in SQL, spelled as the API spells every other. */

@@ -55,7 +55,7 @@ function* searches(user: User, text: string): Generator<Sql[]> {
         UNION SELECT orchard_id FROM shipment_lots WHERE bare(frozen_gacc_reg_no) = ${bare}))`,
     ];
   }
-  yield [sql`${STARTS.orchard(user)} AND name ILIKE ${containing(text)}`];
+  yield [sql`${STARTS.orchard(user)} AND lower(name) LIKE lower(${containing(text)})`];
 }
 
 export async function findStarts(db: Queryable, user: User, text: string): Promise<TraceMatches> {
