@@ -42,6 +42,8 @@ test('work made offline under a taken GACC number outlasts a restart, and arrive
   await phone.tap('Cancel');
 
   await phone.tap('Correct');
+  await expect(phone.field('GACC registration number')).toBeFocused();
+  await expect(phone.text('Another orchard already has this GACC number.')).toBeVisible();
   await phone.fill({ 'GACC registration number': 'ID-ST-OR-000777' });
   await phone.tap('Save orchard');
   await expect(phone.text('Nothing is waiting to be sent')).toBeVisible();

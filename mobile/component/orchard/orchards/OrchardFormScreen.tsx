@@ -33,7 +33,7 @@ function OrchardForm({ orchard }: { orchard?: Orchard }) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const { opened, id, save } = useOpenedRecord(orchard, addOrchard, changeOrchard);
+  const { opened, id, save, refusal } = useOpenedRecord(orchard, addOrchard, changeOrchard);
   const hasLots = Boolean(useOrchardHarvestQuery(id).data?.lotCount);
   const form = useSavingForm({
     schema,
@@ -48,6 +48,7 @@ function OrchardForm({ orchard }: { orchard?: Orchard }) {
       place: placeOf(opened),
     },
     save,
+    refusal,
   });
   const { control } = form;
   const isOther = useWatch({ control, name: 'commodity' }) === 'other';

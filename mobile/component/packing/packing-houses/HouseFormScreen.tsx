@@ -19,7 +19,7 @@ const schema = withPlace(packingHouseFields);
 function HouseForm({ house }: { house?: PackingHouse }) {
   const { t } = useTranslation();
   const go = useGo();
-  const { opened, save } = useOpenedRecord(house, addHouse, changeHouse);
+  const { opened, save, refusal } = useOpenedRecord(house, addHouse, changeHouse);
   const form = useSavingForm({
     schema,
     initial: {
@@ -30,6 +30,7 @@ function HouseForm({ house }: { house?: PackingHouse }) {
       place: placeOf(opened),
     },
     save,
+    refusal,
   });
   const { control } = form;
 

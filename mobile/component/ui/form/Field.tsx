@@ -41,7 +41,7 @@ export function Field({ label, hint, cause, isFocused = false, focusRef, childre
         {children}
       </View>
       {cause && (
-        <Text role="alert" variant="small" color="bad" className="px-3">
+        <Text role="alert" aria-live="polite" variant="small" color="bad" className="px-3">
           {format.failure(cause)}
         </Text>
       )}

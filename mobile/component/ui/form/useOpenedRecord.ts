@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSession } from '../../../app/context';
 import type { Session } from '../../../services/session/session';
+import { useRefusalQuery } from '../../../store/records';
 
 /**
  * The record that a form adds or changes. A new one has its id from the start, so a second Save adds
@@ -16,5 +17,6 @@ export function useOpenedRecord<Item extends { id: string }, Fields>(
   const [id] = useState(() => opened?.id ?? session.random.uuid());
   const save = (fields: Fields) =>
     opened ? change(session, opened, fields) : add(session, id, fields);
-  return { opened, id, save };
+  const { data: refused } = useRefusalQuery(id, { skip: !opened });
+  return { opened, id, save, refusal: refused?.failure };
 }

@@ -1,6 +1,6 @@
 import type { Cause, FieldCauses } from '@runut/domain/problem/problem';
 import { check, type Checked } from '@runut/domain/problem/validate';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   get,
   set,
@@ -34,6 +34,8 @@ interface Options<Values, Clean> {
   schema: z.ZodType<Clean>;
   initial: Values;
   save(clean: Clean): Promise<void> | void;
+  /** Why the server refused this record earlier. The form opens with those fields marked. */
+  refusal?: Failure;
 }
 
 /** A form whose refusals, the schema's and the server's alike, appear under their fields. */
@@ -41,6 +43,7 @@ export function useSavingForm<Values extends FieldValues, Clean>({
   schema,
   initial,
   save,
+  refusal,
 }: Options<Values, Clean>) {
   /** A refusal that belongs to no field. */
   const [failure, setFailure] = useState<Failure>();
@@ -55,15 +58,21 @@ export function useSavingForm<Values extends FieldValues, Clean>({
     },
   });
 
-  function show(refusal: Failure): void {
-    const placed = Object.entries(refusal.fields ?? {}).filter(
+  /** Puts each cause under its field, and says whether the form has any of them. */
+  function mark(fields: FieldCauses = {}): boolean {
+    const placed = Object.entries(fields).filter(
       ([path]) => get(form.getValues(), path) !== undefined,
     );
     placed.forEach(([path, cause], index) =>
       form.setError(path as FieldPath<Values>, toFieldError(cause), { shouldFocus: index === 0 }),
     );
-    if (placed.length === 0) setFailure(refusal);
+    return placed.length > 0;
   }
+
+  const markRefused = useEffectEvent(mark);
+  useEffect(() => {
+    markRefused(refusal?.fields);
+  }, [refusal]);
 
   const submit = form.handleSubmit(async (clean) => {
     setFailure(undefined);
@@ -71,7 +80,8 @@ export function useSavingForm<Values extends FieldValues, Clean>({
       await save(clean);
       setSaved(true);
     } catch (error) {
-      show(toFailure(error));
+      const thrown = toFailure(error);
+      if (!mark(thrown.fields)) setFailure(thrown);
     }
   });
 

@@ -28,7 +28,7 @@ export function ShipmentForm({ shipment, houses }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const { opened, id, save } = useOpenedRecord(shipment, addShipment, changeShipment);
+  const { opened, id, save, refusal } = useOpenedRecord(shipment, addShipment, changeShipment);
   const [initial] = useState(() =>
     opened ? asTyped(opened, format.editable) : blankShipment(houses),
   );
@@ -36,6 +36,7 @@ export function ShipmentForm({ shipment, houses }: Props) {
     schema: typedShipment,
     initial,
     save,
+    refusal,
   });
   const { control } = form;
   const turner = useRowTurner(form);
