@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { paragraph } from '../input/text';
+import type { Lot } from '../lot/lot';
 import { recordId } from '../record';
 import type { Shipment } from '../shipment/shipment';
 
@@ -40,9 +41,12 @@ export interface HoldReach extends Pick<Hold, 'targetName'> {
   passedShipments: number;
 }
 
+/** A standing hold on any of these ids holds the lot. */
+export const lotHoldIds = (lot: Pick<Lot, 'id' | 'orchardId'>) => [lot.id, lot.orchardId];
+
 /** A standing hold on any of these ids holds the shipment. */
 export const holdableIds = (shipment: Pick<Shipment, 'id' | 'packingHouseId' | 'lots'>) => [
   shipment.id,
   shipment.packingHouseId,
-  ...shipment.lots.flatMap(({ lotId, orchardId }) => [lotId, orchardId]),
+  ...shipment.lots.flatMap(({ lotId, orchardId }) => lotHoldIds({ id: lotId, orchardId })),
 ];

@@ -18,6 +18,11 @@ export const EDITABLE_STATUSES: readonly QcStatus[] = ['draft', 'returned'];
 /** A shipment in one of these takes weight from its lots. */
 export const CLAIMING_STATUSES: readonly QcStatus[] = ['submitted', 'passed'];
 
+/** A shipment in one of these has been before an officer, so its lots' photos are evidence. */
+export const EVIDENCE_STATUSES: readonly QcStatus[] = QC_STATUSES.filter(
+  (status) => status !== 'draft',
+);
+
 export const isEditable = (status: QcStatus): boolean => EDITABLE_STATUSES.includes(status);
 
 export const submission = z.object({ version: seenVersion });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@runut/domain/account/account';
+import { lotHoldIds } from '@runut/domain/evidence/hold';
 import {
   assertHarvested,
   editLot,
@@ -45,13 +46,13 @@ export async function changeLot(
     now: new Date(),
   });
   if (edited.harvestDate === lot.harvestDate) return updateLot(tx, edited);
-  await assertNotHeld(tx, [lot.id, lot.orchardId]);
+  await assertNotHeld(tx, lotHoldIds(lot));
   return updateLot(tx, { ...edited, ...(await nextCode(tx, user, edited)) });
 }
 
 export async function removeLot(tx: Queryable, lot: Lot): Promise<Lot> {
   if (await isInShipment(tx, lot.id)) throw new Problem('lot_in_shipment');
-  await assertNotHeld(tx, [lot.id, lot.orchardId]);
+  await assertNotHeld(tx, lotHoldIds(lot));
   await deletePhotosOfLot(tx, lot.id);
   return softDelete(tx, lots, lot);
 }

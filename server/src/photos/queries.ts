@@ -1,6 +1,7 @@
 import type { User } from '@runut/domain/account/account';
 import type { Lot } from '@runut/domain/lot/lot';
 import type { Photo, PhotoStamp } from '@runut/domain/photo/photo';
+import { EVIDENCE_STATUSES } from '@runut/domain/shipment/qc';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../database/database';
 import { lots } from '../lots/queries';
@@ -72,7 +73,8 @@ export const deletePhotosOfLot = (tx: Queryable, lotId: string) =>
 export const hasGoneToQc = (tx: Queryable, lotId: string) =>
   tx.exists(sql`
     SELECT FROM shipment_lots line JOIN shipments ON shipments.id = line.shipment_id
-    WHERE line.lot_id = ${lotId} AND line.deleted_at IS NULL AND shipments.qc_status <> 'draft'
+    WHERE line.lot_id = ${lotId} AND line.deleted_at IS NULL
+      AND shipments.qc_status = ANY(${EVIDENCE_STATUSES})
     LIMIT 1`);
 
 export const lotsAwaitingPhotos = (tx: Queryable, lotIds: string[]) =>

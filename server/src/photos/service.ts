@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@runut/domain/account/account';
 import { may } from '@runut/domain/account/permissions';
+import { lotHoldIds } from '@runut/domain/evidence/hold';
 import { assertRoomForPhoto, type Photo, type PhotoUpload } from '@runut/domain/photo/photo';
 import { Problem } from '@runut/domain/problem/problem';
 import type { Queryable } from '../database/database';
@@ -55,8 +56,7 @@ export async function removePhoto(tx: Queryable, user: User, id: string): Promis
   if (before.uploadState === 'done') {
     if (!may(user.role, 'grow')) throw new Problem('wrong_role');
     if (await hasGoneToQc(tx, lotId)) throw new Problem('photo_is_evidence');
-    const { orchardId } = await read(tx, lots, user, lotId);
-    await assertNotHeld(tx, [lotId, orchardId]);
+    await assertNotHeld(tx, lotHoldIds(await read(tx, lots, user, lotId)));
   }
   return { before, after: await markDeleted(tx, id) };
 }

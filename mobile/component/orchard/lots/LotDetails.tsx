@@ -1,4 +1,5 @@
 import { may } from '@runut/domain/account/permissions';
+import { lotHoldIds } from '@runut/domain/evidence/hold';
 import type { Lot } from '@runut/domain/lot/lot';
 import { isProvisional } from '@runut/domain/lot/lot-code';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +33,7 @@ export function LotDetails({ lot }: { lot: Local<Lot> }) {
   const { role } = useUser();
   const { id, orchardId, lotCode: code } = lot;
   const { data: deliveries = [] } = useLotDeliveriesQuery(id);
-  const isHeld = useStandingHolds([id, orchardId]).length > 0;
+  const isHeld = useStandingHolds(lotHoldIds(lot)).length > 0;
 
   return (
     <Body refreshControl={useRefresh()}>
@@ -50,7 +51,7 @@ export function LotDetails({ lot }: { lot: Local<Lot> }) {
       </View>
       <RefusalNotice recordId={id} />
       {lot.syncState === 'local' && <RefusalNotice recordId={orchardId} />}
-      <HoldNotice ids={[id, orchardId]} />
+      <HoldNotice ids={lotHoldIds(lot)} />
       <LotPhotos lot={lot} />
       <Row
         icon="tree-outline"

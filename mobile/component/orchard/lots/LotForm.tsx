@@ -1,3 +1,4 @@
+import { lotHoldIds } from '@runut/domain/evidence/hold';
 import { localDay } from '@runut/domain/input/calendar';
 import { readDecimal, typed } from '@runut/domain/input/numbers';
 import { weightKg } from '@runut/domain/input/weight';
@@ -26,10 +27,10 @@ export function LotForm({ lot, orchardId }: { lot?: Lot; orchardId: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const { opened, id, save } = useOpenedRecord(lot, addLot, changeLot);
+  const { opened, id, save, refusal } = useOpenedRecord(lot, addLot, changeLot);
   const [today] = useState(() => localDay(new Date()));
   const isInShipment = Boolean(useLotDeliveriesQuery(id).data?.length);
-  const isHeld = useStandingHolds(lot ? [id, orchardId] : []).length > 0;
+  const isHeld = useStandingHolds(lot ? lotHoldIds(lot) : []).length > 0;
   const isDateFixed = isInShipment || isHeld;
   const form = useSavingForm({
     schema,
@@ -40,6 +41,7 @@ export function LotForm({ lot, orchardId }: { lot?: Lot; orchardId: string }) {
       notes: opened?.notes ?? '',
     },
     save,
+    refusal,
   });
   const { control } = form;
 

@@ -1,4 +1,5 @@
 import { may } from '@runut/domain/account/permissions';
+import { lotHoldIds } from '@runut/domain/evidence/hold';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../app/context';
@@ -31,7 +32,7 @@ function LotRow({ lot }: { lot: ListedLot }) {
       lines={[lot.orchardName, facts.join(' · ')]}
       onPress={() => go.to('Lot', { id: lot.id })}
     >
-      <HoldBadge ids={[lot.id, lot.orchardId]} />
+      <HoldBadge ids={lotHoldIds(lot)} />
       {lot.photoCount === 0 && <NoPhotoBadge />}
       <SyncBadge state={lot.syncState} />
     </Row>

@@ -1,4 +1,6 @@
 import { may } from '@runut/domain/account/permissions';
+import { lotHoldIds } from '@runut/domain/evidence/hold';
+import { EVIDENCE_STATUSES } from '@runut/domain/shipment/qc';
 import { useTranslation } from 'react-i18next';
 import { useSession, useUser } from '../../../app/context';
 import { useFormat } from '../../../i18n/useFormat';
@@ -18,8 +20,8 @@ export function RemovePhotoButton({ photo }: { photo: LotPhoto }) {
   const { role } = useUser();
   const { data: deliveries = [] } = useLotDeliveriesQuery(photo.lotId);
   const { data: lot } = useLotQuery(photo.lotId);
-  const isHeld = useStandingHolds(lot ? [lot.id, lot.orchardId] : []).length > 0;
-  const isEvidence = deliveries.some(({ qcStatus }) => qcStatus !== 'draft');
+  const isHeld = useStandingHolds(lot ? lotHoldIds(lot) : []).length > 0;
+  const isEvidence = deliveries.some(({ qcStatus }) => EVIDENCE_STATUSES.includes(qcStatus));
   const action = photo.stamp ? 'delete' : 'withdraw';
 
   if (!may(role, photo.stamp ? 'grow' : 'removePhoto')) return null;

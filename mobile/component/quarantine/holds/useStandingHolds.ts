@@ -1,4 +1,4 @@
-import type { Hold } from '@runut/domain/evidence/hold';
+import { lotHoldIds, type Hold } from '@runut/domain/evidence/hold';
 import type { Lot } from '@runut/domain/lot/lot';
 import { useStandingHoldsQuery } from '../../../store/evidence';
 
@@ -11,6 +11,5 @@ export function useStandingHolds(ids: readonly string[]): Hold[] {
 /** Gives a test of whether a hold stands on a lot or its orchard. */
 export function useIsLotHeld() {
   const { data = [] } = useStandingHoldsQuery(undefined);
-  return ({ id, orchardId }: Lot) =>
-    data.some(({ targetId }) => [id, orchardId].includes(targetId));
+  return (lot: Lot) => data.some(({ targetId }) => lotHoldIds(lot).includes(targetId));
 }

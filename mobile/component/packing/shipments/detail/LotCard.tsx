@@ -1,3 +1,4 @@
+import { lotHoldIds } from '@runut/domain/evidence/hold';
 import { boxSpan } from '@runut/domain/label/values';
 import type { BoxedLot } from '@runut/domain/shipment/boxed-lots';
 import { memo } from 'react';
@@ -39,7 +40,7 @@ export const LotCard = memo(function LotCard({ lot }: { lot: BoxedLot }) {
         <Icon name="chevron-right" color="muted" />
       </Pressable>
       <Fact label={t('shipment.boxNumbers', { span: boxSpan(lot) })}>{loadWords([lot])}</Fact>
-      <HoldBadge ids={[lot.lotId, lot.orchardId]} />
+      <HoldBadge ids={lotHoldIds({ ...lot, id: lot.lotId })} />
       <PhotoStrip lotId={lot.lotId} />
     </Card>
   );

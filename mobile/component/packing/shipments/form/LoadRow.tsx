@@ -1,3 +1,4 @@
+import { lotHoldIds } from '@runut/domain/evidence/hold';
 import type { Lot } from '@runut/domain/lot/lot';
 import { availableKg, excessKg, loadSoFar } from '@runut/domain/shipment/loading';
 import { memo } from 'react';
@@ -54,7 +55,7 @@ export const LoadRow = memo(function LoadRow({ control, index, lot, onRemove }: 
           />
         </View>
       </View>
-      {lot && <HoldBadge ids={[lot.id, lot.orchardId]} />}
+      {lot && <HoldBadge ids={lotHoldIds(lot)} />}
       <View className="flex-row flex-wrap gap-3">
         <View className="grow basis-[106px]">
           <NumberField

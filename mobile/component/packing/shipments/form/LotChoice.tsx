@@ -1,3 +1,4 @@
+import { lotHoldIds } from '@runut/domain/evidence/hold';
 import type { Lot } from '@runut/domain/lot/lot';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,7 @@ interface Props {
 export const LotChoice = memo(function LotChoice({ lot, isChosen, onChange }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const isHeld = useStandingHolds([lot.id, lot.orchardId]).length > 0;
+  const isHeld = useStandingHolds(lotHoldIds(lot)).length > 0;
   const { photoCount, awaitedPhotos } = lot;
   return (
     <Pressable
