@@ -110,7 +110,7 @@ test('labels wait for a pass, reprint offline after a jam, and stop under a hold
 
 test('a large run goes in parts', async ({ server, openPhone }) => {
   const team = await server.team();
-  const lots = [{ lotId: (await addLot(team.grower)).id, boxes: 510, netWeightKg: 408 }];
+  const lots = [{ lotId: (await addLot(team.grower)).id, boxes: 260, netWeightKg: 208 }];
   const shipment = await addShipment(team, 'passed', { lots });
   const phone = await openPhone(team.packer);
   await openLabels(phone, shipment);
@@ -124,7 +124,7 @@ test('a large run goes in parts', async ({ server, openPhone }) => {
   await phone.tap('Done');
   await expect(phone.page.getByRole('dialog')).toBeHidden();
   expect([first, second]).toMatchObject([
-    { name: 'labels-CSQU3054383-1-500.pdf', pageCount: 500 },
-    { name: 'labels-CSQU3054383-501-510.pdf', pageCount: 10 },
+    { name: 'labels-CSQU3054383-1-250.pdf', pageCount: 250 },
+    { name: 'labels-CSQU3054383-251-260.pdf', pageCount: 10 },
   ]);
 });

@@ -105,9 +105,9 @@ for (const [name, shipment] of Object.entries(SHIPMENTS)) {
 test('a full part has exactly one page a label, and the last lies where the first does', async ({
   browser,
 }) => {
-  const shipment = issued(sampleShipment({ lots: [sampleLot({ boxes: 500 })] }), 1);
-  const { pageCount, pages, contents } = await print(browser, shipment, [1, 500]);
-  expect(pageCount).toBe(500);
+  const shipment = issued(sampleShipment({ lots: [sampleLot({ boxes: 250 })] }), 1);
+  const { pageCount, pages, contents } = await print(browser, shipment, [1, 250]);
+  expect(pageCount).toBe(250);
   expect(pages.map(({ qr }) => qr)).toEqual([contents[0].verifyUrl, contents[499].verifyUrl]);
   expect(wrongCodeDots(pages[1], describeLabel(contents[499]))).toBe(0);
 });

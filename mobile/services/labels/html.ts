@@ -4,12 +4,14 @@ import type { LabelDrawing, QrCode, QrPlace } from '@runut/domain/label/drawing'
 const CSS_PIXELS_PER_DOT = 96 / DOTS_PER_INCH;
 
 // A sheet is a shade smaller than its page, so that no rounding can spill it onto a blank one.
+// Nothing is drawn outside it, and not clipping it prints faster.
 // A web view lays a document out for its screen before it prints. Nobody sees that, so the screen
 // gets only one letter in each face, which is enough to have the faces loaded in time.
 const STYLE = `
 @page { size: ${PAGE_POINTS.width}pt ${PAGE_POINTS.height}pt; margin: 0 }
 body { margin: 0; text-rendering: geometricPrecision; -webkit-text-size-adjust: none }
-svg { display: block; width: 377px; height: 280px }
+svg { display: block; overflow: visible; width: 377px; height: 280px }
+text { white-space: pre }
 svg + svg { page-break-before: always }
 @media screen { svg { display: none } }
 @media print { p { display: none } }`;
@@ -20,12 +22,15 @@ const escaped = (text: string) => text.replace(/&/g, '&amp;').replace(/</g, '&lt
 function qrPath({ modules, modulesAcross }: QrCode, { x, y, moduleSide }: QrPlace): string {
   let strokes = '';
   for (let row = 0; row < modulesAcross; row += 1) {
+    strokes += `M0 ${row}`;
+    let pen = 0;
     let stretch = 0;
     for (let column = 0; column <= modulesAcross; column += 1) {
       if (column < modulesAcross && modules[row * modulesAcross + column]) {
         stretch += 1;
       } else if (stretch > 0) {
-        strokes += `M${column - stretch} ${row}h${stretch}`;
+        strokes += `m${column - stretch - pen} 0h${stretch}`;
+        pen = column;
         stretch = 0;
       }
     }

@@ -4,7 +4,7 @@ import { ApiError, unreachable } from '../api/api-error';
 import { withSerials } from './issue';
 import { sendLabels } from './job';
 
-const shipment = issued(sampleShipment({ lots: [sampleLot({ boxes: 501 })] }), 1);
+const shipment = issued(sampleShipment({ lots: [sampleLot({ boxes: 251 })] }), 1);
 
 function reprint(serverError, wishes = []) {
   const kept = new Set(['from the last job']);
@@ -23,7 +23,7 @@ function reprint(serverError, wishes = []) {
   const done = sendLabels(
     { api: { issueLabels: () => Promise.reject(serverError) } },
     device,
-    { shipment, boxesPerLabel: 1, from: 1, to: 501, outlet: 'print' },
+    { shipment, boxesPerLabel: 1, from: 1, to: 251, outlet: 'print' },
     {
       signal: new AbortController().signal,
       onProgress: vi.fn(),
@@ -36,7 +36,7 @@ function reprint(serverError, wishes = []) {
 test('a part can be repeated before the next, and only this job’s files are kept', async () => {
   const { done, printed, kept } = reprint(unreachable(), ['again', 'next', 'next']);
   await done;
-  const [first, second] = ['labels-CSQU3054383-1-500.pdf', 'labels-CSQU3054383-501-501.pdf'];
+  const [first, second] = ['labels-CSQU3054383-1-250.pdf', 'labels-CSQU3054383-251-251.pdf'];
   expect(printed).toEqual([first, first, second]);
   expect([...kept]).toEqual([first, second]);
 });

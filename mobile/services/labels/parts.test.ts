@@ -24,14 +24,14 @@ function start(span) {
 }
 
 test('parts follow on from each other, and each inlines only the faces that it draws', async () => {
-  const { next } = start({ from: 19_499, to: 20_000 });
+  const { next } = start({ from: 19_749, to: 20_000 });
   const summary = ({ boxFrom, boxTo, uri: html }) => [
     boxFrom,
     boxTo,
     html.match(/<svg>/g).length,
     ...html.match(/(?<=base64,)\w+/g),
   ];
-  expect(summary(await next())).toEqual([19_499, 19_998, 500, 'captions', 'bold']);
+  expect(summary(await next())).toEqual([19_749, 19_998, 250, 'captions', 'bold']);
   expect(summary(await next())).toEqual([19_999, 20_000, 2, 'captions', 'bold', 'rare16']);
   expect(await next()).toBeUndefined();
 });
@@ -39,18 +39,18 @@ test('parts follow on from each other, and each inlines only the faces that it d
 test('the largest run is drawn only one part ahead', async () => {
   const { next, onProgress, controller, toPdf } = start({ from: 1, to: 20_000 });
   const drawnAhead = new Promise((resolve) =>
-    onProgress.mockImplementation((done) => done === 1000 && resolve()),
+    onProgress.mockImplementation((done) => done === 500 && resolve()),
   );
   await next();
   await drawnAhead;
   controller.abort();
   expect(await next()).toBeUndefined();
-  expect(onProgress).toHaveBeenLastCalledWith(1000);
+  expect(onProgress).toHaveBeenLastCalledWith(500);
   expect(toPdf).toHaveBeenCalledOnce();
 });
 
 test('a cancel during a part makes no PDF of it', async () => {
-  const { next, onProgress, controller, toPdf } = start({ from: 1, to: 500 });
+  const { next, onProgress, controller, toPdf } = start({ from: 1, to: 250 });
   onProgress.mockImplementation(() => controller.abort());
   expect(await next()).toBeUndefined();
   expect(toPdf).not.toHaveBeenCalled();

@@ -6,11 +6,11 @@ import type { Shipment } from '@runut/domain/shipment/shipment';
 import type { Printer } from '../device/printer';
 import { labelDocument, labelPage } from './html';
 
-/** About 3 MB of HTML, which a cheap phone's web view can hold. */
-export const LABELS_PER_PART = 500;
+/** About 1.5 MB of HTML. A longer document costs more for each page, and strains a cheap phone. */
+export const LABELS_PER_PART = 250;
 
 // Labels are drawn on the thread that answers taps, so it gets a turn this often.
-const BUSY_MS = 50;
+const BUSY_MS = 16;
 
 export interface LabelOrder extends LabelSpan {
   shipment: Shipment;
