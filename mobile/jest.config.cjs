@@ -18,6 +18,7 @@ module.exports = {
     resolver: 'react-native-reanimated/jest/resolver',
     testMatch: ['<rootDir>/**/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/clear-timers.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${COMPILED.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
