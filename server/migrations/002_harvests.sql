@@ -111,7 +111,8 @@ CREATE TABLE photos (
   )
 );
 CREATE INDEX ON photos (lot_id);
-CREATE INDEX ON photos (image_digest);
+-- Finds one other lot with an image in a single step, however often the image was used.
+CREATE INDEX ON photos (image_digest, region_code, lot_id) WHERE deleted_at IS NULL;
 CREATE INDEX ON photos (created_by, changed_xid, id);
 CREATE INDEX ON photos (region_code, changed_xid, id);
 CREATE TRIGGER changed BEFORE UPDATE ON photos FOR EACH ROW EXECUTE FUNCTION mark_changed();

@@ -102,6 +102,8 @@ CREATE TABLE shipment_events (
   -- A copy, because a decision keeps its officer's name after the account is erased.
   actor_name text NOT NULL,
   reason text,
+  -- The findings that stood at a decision, each marked as seen by the officer or not.
+  findings jsonb NOT NULL DEFAULT '[]',
   at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON shipment_events (shipment_id, id);
