@@ -108,8 +108,8 @@ test('a full part has exactly one page a label, and the last lies where the firs
   const shipment = issued(sampleShipment({ lots: [sampleLot({ boxes: 250 })] }), 1);
   const { pageCount, pages, contents } = await print(browser, shipment, [1, 250]);
   expect(pageCount).toBe(250);
-  expect(pages.map(({ qr }) => qr)).toEqual([contents[0].verifyUrl, contents[499].verifyUrl]);
-  expect(wrongCodeDots(pages[1], describeLabel(contents[499]))).toBe(0);
+  expect(pages.map(({ qr }) => qr)).toEqual([contents[0].verifyUrl, contents.at(-1).verifyUrl]);
+  expect(wrongCodeDots(pages[1], describeLabel(contents.at(-1)))).toBe(0);
 });
 
 test('uncommon Chinese characters are drawn, each as itself', async ({ browser }) => {
